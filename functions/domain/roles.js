@@ -1,0 +1,12 @@
+export const ROOT_USERNAME = "root";
+
+export const isRootUser = (user) => user.username === ROOT_USERNAME;
+
+/** Admin rights need the stored role and the token's claim, so a demotion acts at once. */
+export const hasAdminRights = (user, roleClaim) => user.role === "admin" && roleClaim === "admin";
+
+export const hasManagerRights = (user, roleClaim) =>
+  hasAdminRights(user, roleClaim) && !user.isRestricted;
+
+/** @param {number} signedInAt The token's `auth_time`, in epoch milliseconds. */
+export const isSessionRevoked = (user, signedInAt) => signedInAt < (user.sessionsValidFrom ?? 0);

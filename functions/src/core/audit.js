@@ -1,0 +1,17 @@
+import { getBusinessDate } from "@khazri/domain/businessDate";
+
+/**
+ * Adds an audit event to `writer` (a batch or a transaction), so that it commits with the change.
+ *
+ * @param {{ subjectId: string, subjectLabel: string, amount?: number }} subject
+ */
+export const addAuditEvent = (writer, { database, caller, operationName, now }, subject) =>
+  writer.create(database.collection("auditEvents").doc(), {
+    actorId: caller.id,
+    actorName: caller.displayName,
+    action: operationName,
+    amount: null,
+    ...subject,
+    businessDate: getBusinessDate(now),
+    at: new Date(now),
+  });

@@ -1,0 +1,16 @@
+import { createHash } from "node:crypto";
+import { applySettingsDefaults } from "@khazri/domain/settings";
+import { convertTimestamps } from "@khazri/domain/timestamps";
+
+/** Returns the snapshot's fields and `id`, with times in epoch milliseconds; null if missing. */
+export const parseSnapshot = (snapshot) =>
+  snapshot.exists ? { ...convertTimestamps(snapshot.data()), id: snapshot.id } : null;
+
+export const readDocument = async (reference) => parseSnapshot(await reference.get());
+
+export const readReservationSettings = async (database) =>
+  applySettingsDefaults((await database.doc("settings/reservation").get()).data());
+
+/** Derives a document id from `parts`, so that a replayed request addresses the same document. */
+export const deriveId = (...parts) =>
+  createHash("sha256").update(JSON.stringify(parts)).digest("hex").slice(0, 24);
