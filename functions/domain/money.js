@@ -1,3 +1,6 @@
+import * as v from "valibot";
+import { MAX_AMOUNT } from "./fieldSchemas.js";
+
 const NO_BREAK_SPACE = "\u00A0";
 const MINUS_SIGN = "\u2212";
 
@@ -21,3 +24,38 @@ export const formatAmount = (amount, language, { isCompact = false } = {}) => {
 
 export const formatMoney = (amount, language, options) =>
   `${formatAmount(amount, language, options)}${NO_BREAK_SPACE}₼`;
+
+const CURRENCY_SUFFIX = /\s*(₼|AZN)$/i;
+
+// Each pattern captures the manat and the qəpik. A lone separator before three digits ("1.234")
+// matches none: it groups thousands in one language and starts the fraction in another.
+const MONEY_PATTERNS = [
+  /^(\d+)(?:[.,](\d{1,2}))?$/,
+  /^(\d{1,3}(?:\s\d{3})+)(?:[.,](\d{1,2}))?$/,
+  /^(\d{1,3}(?:,\d{3})+)\.(\d{1,2})$/,
+  /^(\d{1,3}(?:\.\d{3})+),(\d{1,2})$/,
+];
+
+/** Returns typed manat as qəpik, or null if `text` is not one unambiguous, non-negative amount. */
+export const parseMoneyInput = (text) => {
+  const numberText = text.trim().replace(CURRENCY_SUFFIX, "");
+  const match = MONEY_PATTERNS.map((pattern) => pattern.exec(numberText)).find(Boolean);
+  if (!match) {
+    return null;
+  }
+  const [, manat, qepik = ""] = match;
+  const amount = Number(manat.replace(/\D/g, "") + qepik.padEnd(2, "0"));
+  return Number.isSafeInteger(amount) ? amount : null;
+};
+
+/** Accepts money as people type it; outputs qəpik. `minimum` and `maximum` are qəpik. */
+export const createMoneyInputSchema = ({ minimum = 0, maximum = MAX_AMOUNT } = {}) =>
+  v.pipe(
+    v.string("required"),
+    v.trim(),
+    v.nonEmpty("required"),
+    v.transform(parseMoneyInput),
+    v.number("invalidAmount"),
+    v.minValue(minimum, "tooSmall"),
+    v.maxValue(maximum, "tooLarge"),
+  );

@@ -1,0 +1,60 @@
+import {
+  HOUR_MS,
+  MINUTE_MS,
+  ROLLOVER_HOUR,
+  addDays,
+  getBusinessDate,
+  getTimeOnBusinessDate,
+} from "./businessDate.js";
+
+export const QUEUE_CALL_TIMEOUT_MS = 10 * MINUTE_MS;
+export const ACTIVE_QUEUE_STATES = ["waiting", "called"];
+
+const QUEUE_LEAD_TIME_MS = HOUR_MS;
+
+/** Returns `opensAt` (inclusive) and `closesAt` (exclusive), both within `businessDate`. */
+export const getQueueHours = (businessDate, { openHour, closeHour }) => {
+  const rolloverAt = getTimeOnBusinessDate(businessDate, ROLLOVER_HOUR);
+  const closingDate = closeHour === ROLLOVER_HOUR ? addDays(businessDate, 1) : businessDate;
+  return {
+    opensAt: Math.max(
+      rolloverAt,
+      getTimeOnBusinessDate(businessDate, openHour) - QUEUE_LEAD_TIME_MS,
+    ),
+    closesAt: getTimeOnBusinessDate(closingDate, closeHour),
+  };
+};
+
+/** @returns {"open" | "notOpenYet" | "closedForNight" | "closedDate"} */
+export const getQueueStatus = (settings, now) => {
+  const businessDate = getBusinessDate(now);
+  if (settings.closedDates.includes(businessDate)) {
+    return "closedDate";
+  }
+  const { opensAt, closesAt } = getQueueHours(businessDate, settings);
+  if (now < opensAt) {
+    return "notOpenYet";
+  }
+  return now < closesAt ? "open" : "closedForNight";
+};
+
+export const getMaxQueueGuestCount = (settings) => settings.maxGuestsPerTable;
+
+/** Returns the 1-based position of `queueEntryId`, or null if it is not waiting. */
+export const getQueuePosition = (waitingEntryIds, queueEntryId) => {
+  const index = waitingEntryIds.indexOf(queueEntryId);
+  return index === -1 ? null : index + 1;
+};
+
+export const estimateWaitMinutes = (position, settings) => position * settings.queueMinutesPerParty;
+
+export const getCallExpiryTime = (queueEntry) => queueEntry.calledAt + QUEUE_CALL_TIMEOUT_MS;
+
+/** Returns the entry's state at `now`: a call expires on time, before the sweep stores that. */
+export const getQueueEntryState = (queueEntry, now) =>
+  queueEntry.state === "called" && now >= getCallExpiryTime(queueEntry)
+    ? "expired"
+    : queueEntry.state;
+
+export const isQueueEntryActive = (queueEntry, now) =>
+  ACTIVE_QUEUE_STATES.includes(getQueueEntryState(queueEntry, now));
