@@ -1,1 +1,2 @@
-export {};
+export { createSession } from "./createSession.js";
+export { getServerTime } from "./getServerTime.js";

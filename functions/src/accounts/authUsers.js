@@ -1,0 +1,31 @@
+const ignoreAuthError = (ignoredCode) => (error) => {
+  if (error.code !== ignoredCode) {
+    throw error;
+  }
+};
+
+/** A member who has never signed in has no Auth user. */
+const ignoreMissingUser = ignoreAuthError("auth/user-not-found");
+
+export const setRoleClaim = (auth, userId, role) =>
+  auth.setCustomUserClaims(userId, { role }).catch(ignoreMissingUser);
+
+export const revokeRefreshTokens = (auth, userId) =>
+  auth.revokeRefreshTokens(userId).catch(ignoreMissingUser);
+
+export const deleteAuthUser = (auth, userId) => auth.deleteUser(userId).catch(ignoreMissingUser);
+
+/** The role goes on the Auth user: a claim inside the custom token would outlive a demotion. */
+export const createSignInToken = async (auth, { id, role }) => {
+  const authUser = await auth.getUser(id).catch(ignoreMissingUser);
+  if (!authUser) {
+    await auth.createUser({ uid: id }).catch(ignoreAuthError("auth/uid-already-exists"));
+  }
+  if (authUser?.customClaims?.role !== role) {
+    await setRoleClaim(auth, id, role);
+  }
+  return auth.createCustomToken(id);
+};
+
+/** Returns the `sessionsValidFrom` that revokes earlier sessions. `auth_time` is whole seconds. */
+export const getRevocationTime = (now) => new Date(Math.floor(now / 1000) * 1000);

@@ -1,0 +1,64 @@
+import { FieldValue } from "firebase-admin/firestore";
+import { deriveId } from "../core/documents.js";
+import { accountRefusals } from "./accountRefusals.js";
+
+const MINUTE_MS = 60_000;
+const WINDOW_MS = 15 * MINUTE_MS;
+
+/**
+ * @typedef {object} Throttle At most `limit` attempts in any 15 minutes.
+ * @property {string} subject What is protected, such as a login. Stored only as a hash.
+ * @property {string} [clientAddress] Counts this address separately.
+ * @property {number} limit
+ */
+
+const getThrottleReference = (database, { subject, clientAddress }) =>
+  database.doc(`throttles/${deriveId(subject, clientAddress)}`);
+
+const listRecentAttempts = (snapshot, now) =>
+  (snapshot.get("attemptTimes") ?? []).filter((time) => time > now - WINDOW_MS);
+
+/** Counts an attempt before it runs, so parallel requests cannot pass a limit; or refuses it. */
+export const recordAttempt = ({ database, now }, throttles) =>
+  database.runTransaction(async (transaction) => {
+    const snapshots = await transaction.getAll(
+      ...throttles.map((throttle) => getThrottleReference(database, throttle)),
+    );
+    throttles.forEach(({ subject, limit }, index) => {
+      const attemptTimes = listRecentAttempts(snapshots[index], now);
+      if (attemptTimes.length >= limit) {
+        const retryAfterMs = Math.min(...attemptTimes) + WINDOW_MS - now;
+        throw accountRefusals.tooManyAttempts({
+          retryAfterMinutes: Math.ceil(retryAfterMs / MINUTE_MS),
+        });
+      }
+      transaction.set(snapshots[index].ref, {
+        subjectHash: deriveId(subject),
+        attemptTimes: [...attemptTimes, now],
+        expiresAt: new Date(now + WINDOW_MS),
+      });
+    });
+  });
+
+/** Takes back this request's attempt, for throttles that count only failures. */
+export const withdrawAttempt = ({ database, now }, throttles) => {
+  const batch = database.batch();
+  for (const throttle of throttles) {
+    batch.set(
+      getThrottleReference(database, throttle),
+      { attemptTimes: FieldValue.arrayRemove(now) },
+      { merge: true },
+    );
+  }
+  return batch.commit();
+};
+
+/** Forgets the attempts on each of `subjects`, from every address. */
+export const clearThrottles = async (database, subjects) => {
+  const subjectHashes = subjects.map((subject) => deriveId(subject));
+  const { docs } = await database
+    .collection("throttles")
+    .where("subjectHash", "in", subjectHashes)
+    .get();
+  await Promise.all(docs.map(({ ref }) => ref.delete()));
+};
