@@ -15,6 +15,8 @@ export const getLoginReference = (database, login) => database.doc(`logins/${der
 
 export const getUserReference = (database, userId) => database.doc(`users/${userId}`);
 
+export const getPhotoReference = (database, userId) => database.doc(`userPhotos/${userId}`);
+
 export const getCredentialsReference = (database, userId) => database.doc(`credentials/${userId}`);
 
 /**
@@ -46,4 +48,17 @@ export const addAccount = (writer, { database, now }, account) => {
   for (const login of listLogins(user)) {
     writer.create(getLoginReference(database, login), { userId: id });
   }
+};
+
+/** Returns the `sessionsValidFrom` that revokes earlier sessions. `auth_time` is whole seconds. */
+export const getRevocationTime = (now) => new Date(Math.floor(now / 1000) * 1000);
+
+/** Adds a new password to `writer` and revokes the user's sessions. Revoke refresh tokens after. */
+export const addPasswordChange = (writer, { database, now }, change) => {
+  const { userId, passwordHash, mustChangePassword } = change;
+  writer.set(getCredentialsReference(database, userId), { passwordHash, isUnclaimed: false });
+  writer.update(getUserReference(database, userId), {
+    mustChangePassword,
+    sessionsValidFrom: getRevocationTime(now),
+  });
 };

@@ -26,6 +26,3 @@ export const createSignInToken = async (auth, { id, role }) => {
   }
   return auth.createCustomToken(id);
 };
-
-/** Returns the `sessionsValidFrom` that revokes earlier sessions. `auth_time` is whole seconds. */
-export const getRevocationTime = (now) => new Date(Math.floor(now / 1000) * 1000);

@@ -10,7 +10,7 @@ import {
 import { accountRefusals } from "./accountRefusals.js";
 import { createSignInToken } from "./authUsers.js";
 import { verifyPassword } from "./passwords.js";
-import { recordAttempt, withdrawAttempt } from "./throttle.js";
+import { getLoginSubject, recordAttempt, withdrawAttempt } from "./throttle.js";
 
 const MAX_FAILURES_PER_ADDRESS = 10;
 const MAX_FAILURES_PER_LOGIN = 100;
@@ -35,7 +35,7 @@ export const createSession = {
   handler: async ({ loginIdentifier, password }, context) => {
     const { database, auth, clientAddress } = context;
     const login = normalizeLogin(loginIdentifier);
-    const subject = `login:${login}`;
+    const subject = getLoginSubject(login);
     const throttles = [
       { subject, clientAddress, limit: MAX_FAILURES_PER_ADDRESS },
       { subject, limit: MAX_FAILURES_PER_LOGIN },

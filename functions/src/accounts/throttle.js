@@ -1,8 +1,9 @@
+import { MINUTE_MS } from "@khazri/domain/businessDate";
 import { FieldValue } from "firebase-admin/firestore";
 import { deriveId } from "../core/documents.js";
+import { listLogins } from "./accountDocuments.js";
 import { accountRefusals } from "./accountRefusals.js";
 
-const MINUTE_MS = 60_000;
 const WINDOW_MS = 15 * MINUTE_MS;
 
 /**
@@ -11,6 +12,10 @@ const WINDOW_MS = 15 * MINUTE_MS;
  * @property {string} [clientAddress] Counts this address separately.
  * @property {number} limit
  */
+
+export const getLoginSubject = (login) => `login:${login}`;
+
+export const getUserSubject = (userId) => `user:${userId}`;
 
 const getThrottleReference = (database, { subject, clientAddress }) =>
   database.doc(`throttles/${deriveId(subject, clientAddress)}`);
@@ -53,8 +58,9 @@ export const withdrawAttempt = ({ database, now }, throttles) => {
   return batch.commit();
 };
 
-/** Forgets the attempts on each of `subjects`, from every address. */
-export const clearThrottles = async (database, subjects) => {
+/** Forgets the attempts on the password of `user`, under each login and from every address. */
+export const clearThrottles = async (database, user) => {
+  const subjects = [...listLogins(user).map(getLoginSubject), getUserSubject(user.id)];
   const subjectHashes = subjects.map((subject) => deriveId(subject));
   const { docs } = await database
     .collection("throttles")
