@@ -1,4 +1,3 @@
-import { readFile } from "node:fs/promises";
 import { connect } from "node:net";
 import { once } from "node:events";
 import { applicationDefault, deleteApp, initializeApp } from "firebase-admin/app";
@@ -6,34 +5,29 @@ import { getAuth } from "firebase-admin/auth";
 import { getFirestore } from "firebase-admin/firestore";
 import { OperatorError } from "./operatorError.js";
 
-/** The variables through which the Admin SDK finds each emulator of firebase.json. */
-const HOST_VARIABLES = {
-  firestore: "FIRESTORE_EMULATOR_HOST",
-  auth: "FIREBASE_AUTH_EMULATOR_HOST",
-};
-
-const readConfiguredHost = async (emulatorName) => {
-  const { emulators } = JSON.parse(await readFile("firebase.json", "utf8"));
-  return `127.0.0.1:${emulators[emulatorName].port}`;
+/** The variables through which the Admin SDK finds the emulators, with Firebase's default ports. */
+const DEFAULT_EMULATOR_HOSTS = {
+  FIRESTORE_EMULATOR_HOST: "127.0.0.1:8080",
+  FIREBASE_AUTH_EMULATOR_HOST: "127.0.0.1:9099",
 };
 
 /** The Firestore client retries a refused connection for minutes, so the port is checked first. */
-const assertEmulatorRunning = async (emulatorName, host) => {
+const assertEmulatorRunning = async (variableName, host) => {
   const { hostname, port } = new URL(`http://${host}`);
   const socket = connect(Number(port), hostname);
   try {
     await once(socket, "connect");
   } catch {
-    throw new OperatorError(`The ${emulatorName} emulator is not running at ${host}.`);
+    throw new OperatorError(`No emulator is running at ${host} (${variableName}).`);
   } finally {
     socket.destroy();
   }
 };
 
 const selectEmulators = async () => {
-  for (const [emulatorName, variableName] of Object.entries(HOST_VARIABLES)) {
-    process.env[variableName] ??= await readConfiguredHost(emulatorName);
-    await assertEmulatorRunning(emulatorName, process.env[variableName]);
+  for (const [variableName, defaultHost] of Object.entries(DEFAULT_EMULATOR_HOSTS)) {
+    process.env[variableName] ??= defaultHost;
+    await assertEmulatorRunning(variableName, process.env[variableName]);
   }
   // The emulators need no credentials, so the SDK must not probe for a metadata server.
   process.env.METADATA_SERVER_DETECTION = "none";
@@ -41,7 +35,7 @@ const selectEmulators = async () => {
 };
 
 const selectLiveProject = async () => {
-  const variableName = Object.values(HOST_VARIABLES).find((name) => process.env[name]);
+  const variableName = Object.keys(DEFAULT_EMULATOR_HOSTS).find((name) => process.env[name]);
   if (variableName) {
     throw new OperatorError(`${variableName} is set. Pass --emulator, or unset the variable.`);
   }
