@@ -3,8 +3,10 @@ import { getAuth } from "firebase-admin/auth";
 import { getFirestore } from "firebase-admin/firestore";
 import { onCall } from "firebase-functions/https";
 import { setGlobalOptions } from "firebase-functions/options";
+import { onSchedule } from "firebase-functions/scheduler";
 import { executeOperation } from "./src/core/executeOperation.js";
 import * as operations from "./src/operations.js";
+import { sweepNight } from "./src/sweep/sweepNight.js";
 
 initializeApp();
 setGlobalOptions({ region: "europe-west3", maxInstances: 10 });
@@ -77,3 +79,7 @@ export const {
   updateReservationSettings,
   updateTable,
 } = callables;
+
+export const runNightSweep = onSchedule("every 1 minutes", () =>
+  sweepNight({ database: getFirestore(), now: Date.now() }),
+);

@@ -1,5 +1,5 @@
 import * as v from "valibot";
-import { ROLLOVER_HOUR } from "./businessDate.js";
+import { areOpeningHoursValid } from "./bookingRules.js";
 import {
   amountSchema,
   businessDateSchema,
@@ -31,13 +31,6 @@ const MAX_CATEGORY_LENGTH = 40;
 const MAX_CLOSED_DATE_COUNT = 366;
 const MAX_SEATS = 100;
 const MAX_URL_LENGTH = 2000;
-
-const countHoursSinceRollover = (hour) => (hour - ROLLOVER_HOUR + 24) % 24;
-
-/** Opening hours lie within one business date. Opening and closing at 12 means all day. */
-export const areOpeningHoursValid = ({ openHour, closeHour }) =>
-  closeHour === ROLLOVER_HOUR ||
-  countHoursSinceRollover(openHour) < countHoursSinceRollover(closeHour);
 
 const percentageSchema = v.pipe(
   v.number("notANumber"),
@@ -95,7 +88,7 @@ export const menuItemSchema = v.object({
   icon: v.picklist(MENU_ICONS, "invalidOption"),
   price: amountSchema,
   available: v.boolean("required"),
-  translations: v.optional(
+  translations: v.nullish(
     createTranslationsSchema({ name: MAX_NAME_LENGTH, category: MAX_CATEGORY_LENGTH }),
   ),
 });
@@ -111,7 +104,7 @@ export const announcementSchema = v.object({
   title: createRequiredTextSchema(MAX_ANNOUNCEMENT_TITLE_LENGTH),
   body: createRequiredTextSchema(MAX_ANNOUNCEMENT_BODY_LENGTH),
   imageUrl: v.nullish(imageUrlSchema),
-  translations: v.optional(
+  translations: v.nullish(
     createTranslationsSchema({
       title: MAX_ANNOUNCEMENT_TITLE_LENGTH,
       body: MAX_ANNOUNCEMENT_BODY_LENGTH,

@@ -1,8 +1,8 @@
+import { getClosingTime, getOpeningTime } from "./bookingRules.js";
 import {
   HOUR_MS,
   MINUTE_MS,
   ROLLOVER_HOUR,
-  addDays,
   getBusinessDate,
   getTimeOnBusinessDate,
 } from "./businessDate.js";
@@ -13,17 +13,13 @@ export const ACTIVE_QUEUE_STATES = ["waiting", "called"];
 const QUEUE_LEAD_TIME_MS = HOUR_MS;
 
 /** Returns `opensAt` (inclusive) and `closesAt` (exclusive), both within `businessDate`. */
-export const getQueueHours = (businessDate, { openHour, closeHour }) => {
-  const rolloverAt = getTimeOnBusinessDate(businessDate, ROLLOVER_HOUR);
-  const closingDate = closeHour === ROLLOVER_HOUR ? addDays(businessDate, 1) : businessDate;
-  return {
-    opensAt: Math.max(
-      rolloverAt,
-      getTimeOnBusinessDate(businessDate, openHour) - QUEUE_LEAD_TIME_MS,
-    ),
-    closesAt: getTimeOnBusinessDate(closingDate, closeHour),
-  };
-};
+export const getQueueHours = (businessDate, settings) => ({
+  opensAt: Math.max(
+    getTimeOnBusinessDate(businessDate, ROLLOVER_HOUR),
+    getOpeningTime(businessDate, settings) - QUEUE_LEAD_TIME_MS,
+  ),
+  closesAt: getClosingTime(businessDate, settings),
+});
 
 /** @returns {"open" | "notOpenYet" | "closedForNight" | "closedDate"} */
 export const getQueueStatus = (settings, now) => {

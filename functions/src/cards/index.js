@@ -1,1 +1,4 @@
-export {};
+export { refundTransaction, reverseTopUp } from "./corrections.js";
+export { issueCard } from "./issueCard.js";
+export { chargeCard, topUpCard } from "./payments.js";
+export { setCardBlocked } from "./setCardBlocked.js";

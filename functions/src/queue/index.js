@@ -1,1 +1,3 @@
-export {};
+export { callQueueEntry, removeQueueEntry } from "./entryActions.js";
+export { addQueueWalkIn, joinQueue } from "./joinQueue.js";
+export { leaveQueue } from "./leaveQueue.js";

@@ -1,0 +1,66 @@
+import { CARD_GRADIENTS, getDefaultGradientName, maskCardNumber } from "@khazri/domain/cards";
+import { addAuditEvent } from "../core/audit.js";
+import { readDocument } from "../core/documents.js";
+import { cardRefusals } from "./cardRefusals.js";
+import { addCardWithOpeningBalance } from "./ledger.js";
+
+const getCardNumberReference = (database, cardNumber) => database.doc(`cardNumbers/${cardNumber}`);
+
+export const readCardSnapshot = async (database, memberCardId) => {
+  const snapshot = await database.doc(`memberCards/${memberCardId}`).get();
+  if (!snapshot.exists) {
+    throw cardRefusals.cardNotFound({ memberCardId });
+  }
+  return snapshot;
+};
+
+/** Checks the cards too, since one that was written outside `addMemberCard` has no index entry. */
+export const isCardNumberTaken = async (database, cardNumber) => {
+  const [indexEntry, cards] = await Promise.all([
+    getCardNumberReference(database, cardNumber).get(),
+    database.collection("memberCards").where("cardNumber", "==", cardNumber).limit(1).get(),
+  ]);
+  return indexEntry.exists || !cards.empty;
+};
+
+/**
+ * Adds a new card to `writer` (a batch or a transaction) and returns its id. The commit fails with
+ * ALREADY_EXISTS if the id or `cardNumber` is in use. The caller updates the user's `searchTokens`.
+ *
+ * @param {object} card
+ * @param {string} [card.id]
+ * @param {string} card.userId
+ * @param {string} card.cardNumber
+ * @param {number} [card.cardIndex] The count of the user's earlier cards; the first is primary.
+ * @param {string} [card.gradientName]
+ * @param {number} [card.purchasedAt] Epoch milliseconds.
+ * @param {number} [card.openingBalance] In qəpik.
+ */
+export const addMemberCard = (writer, context, card) => {
+  const { database, now } = context;
+  const { userId, cardNumber, cardIndex = 0, openingBalance = 0 } = card;
+  const id = card.id ?? database.collection("memberCards").doc().id;
+  const fields = {
+    id,
+    userId,
+    cardNumber,
+    ...CARD_GRADIENTS[card.gradientName ?? getDefaultGradientName(cardIndex)],
+    photoUrl: null,
+    purchasedAt: new Date(card.purchasedAt ?? now),
+    isPrimary: cardIndex === 0,
+    blocked: false,
+  };
+  addCardWithOpeningBalance(writer, context, fields, openingBalance);
+  writer.create(getCardNumberReference(database, cardNumber), { memberCardId: id });
+  return id;
+};
+
+/** Labels the event with the card's holder, unless the account is deleted, and its last digits. */
+export const addCardAuditEvent = async (writer, context, card, amount = null) => {
+  const holder = await readDocument(context.database.doc(`users/${card.userId}`));
+  addAuditEvent(writer, context, {
+    subjectId: card.id,
+    subjectLabel: [holder?.displayName, maskCardNumber(card.cardNumber)].filter(Boolean).join(" "),
+    amount,
+  });
+};

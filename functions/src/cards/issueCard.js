@@ -1,0 +1,60 @@
+import { randomInt } from "node:crypto";
+import { CARD_GRADIENT_NAMES } from "@khazri/domain/cards";
+import { idSchema } from "@khazri/domain/fieldSchemas";
+import { cardNumberSchema } from "@khazri/domain/memberSchemas";
+import { createSearchTokens } from "@khazri/domain/search";
+import * as v from "valibot";
+import { commitOnce } from "../core/commitOnce.js";
+import { writeIfUnchanged } from "../core/conflicts.js";
+import { addCardAuditEvent, addMemberCard, isCardNumberTaken } from "./cardDocuments.js";
+import { cardRefusals } from "./cardRefusals.js";
+
+const MAX_CARD_COUNT = 20;
+const CARD_NUMBER_PREFIX = "9940";
+const RANDOM_DIGIT_COUNT = 12;
+
+/** A duplicate fails the commit, and the next attempt generates another number. */
+const generateCardNumber = () =>
+  CARD_NUMBER_PREFIX +
+  String(randomInt(10 ** RANDOM_DIGIT_COUNT)).padStart(RANDOM_DIGIT_COUNT, "0");
+
+const readCardNumbers = async (database, userId) => {
+  const cards = await database.collection("memberCards").where("userId", "==", userId).get();
+  return cards.docs.map((card) => card.get("cardNumber"));
+};
+
+export const issueCard = {
+  access: "admin",
+  schema: v.object({
+    clientRequestId: idSchema,
+    userId: idSchema,
+    cardNumber: v.nullish(cardNumberSchema),
+    gradientName: v.nullish(v.picklist(CARD_GRADIENT_NAMES)),
+  }),
+  handler: (input, context) =>
+    commitOnce(input, context, async (batch) => {
+      const { database } = context;
+      const { userId, gradientName } = input;
+      // The user is read before the cards, so its precondition also covers the card count.
+      const userSnapshot = await database.doc(`users/${userId}`).get();
+      if (!userSnapshot.exists) {
+        throw cardRefusals.memberNotFound({ userId });
+      }
+      const cardNumbers = await readCardNumbers(database, userId);
+      if (cardNumbers.length >= MAX_CARD_COUNT) {
+        throw cardRefusals.tooManyCards({ maxCardCount: MAX_CARD_COUNT });
+      }
+      if (input.cardNumber && (await isCardNumberTaken(database, input.cardNumber))) {
+        throw cardRefusals.cardNumberTaken();
+      }
+
+      const cardNumber = input.cardNumber ?? generateCardNumber();
+      const card = { userId, cardNumber, gradientName, cardIndex: cardNumbers.length };
+      const memberCardId = addMemberCard(batch, context, card);
+      writeIfUnchanged(batch, userSnapshot, {
+        searchTokens: createSearchTokens(userSnapshot.data(), [...cardNumbers, cardNumber]),
+      });
+      await addCardAuditEvent(batch, context, { ...card, id: memberCardId });
+      return { memberCardId };
+    }),
+};

@@ -1,0 +1,23 @@
+import { isDeepStrictEqual } from "node:util";
+import { addAuditEvent } from "../core/audit.js";
+import { writeIfUnchanged } from "../core/conflicts.js";
+
+/**
+ * Commits `fields` with an audit event that names those that differ from `snapshot`. Writes
+ * nothing if none differs, so a retry adds no second event.
+ *
+ * @param {object} [change.metadata] Written along with a change, but not compared.
+ */
+export const commitChangedFields = async (context, snapshot, change) => {
+  const { fields, metadata, subjectLabel } = change;
+  const changedFields = Object.keys(fields).filter(
+    (fieldName) => !isDeepStrictEqual(fields[fieldName], snapshot.get(fieldName)),
+  );
+  if (changedFields.length === 0) {
+    return;
+  }
+  const batch = context.database.batch();
+  writeIfUnchanged(batch, snapshot, { ...fields, ...metadata });
+  addAuditEvent(batch, context, { subjectId: snapshot.id, subjectLabel, changedFields });
+  await batch.commit();
+};

@@ -1,0 +1,26 @@
+import { areOpeningHoursValid } from "@khazri/domain/bookingRules";
+import { reservationSettingsFieldsSchema } from "@khazri/domain/clubSchemas";
+import { applySettingsDefaults } from "@khazri/domain/settings";
+import * as v from "valibot";
+import { retryOnConflict } from "../core/conflicts.js";
+import { clubRefusals } from "./clubRefusals.js";
+import { commitChangedFields } from "./commitChangedFields.js";
+
+export const updateReservationSettings = {
+  access: "manager",
+  schema: v.partial(reservationSettingsFieldsSchema),
+  handler: (fields, context) =>
+    retryOnConflict(async () => {
+      const { database } = context;
+      const [settingsSnapshot, venueSnapshot] = await database.getAll(
+        database.doc("settings/reservation"),
+        database.doc("settings/venue"),
+      );
+      const settings = applySettingsDefaults({ ...settingsSnapshot.data(), ...fields });
+      if (!areOpeningHoursValid(settings)) {
+        throw clubRefusals.invalidOpeningHours(settings);
+      }
+      const subjectLabel = venueSnapshot.get("name") ?? "";
+      await commitChangedFields(context, settingsSnapshot, { fields, subjectLabel });
+    }),
+};

@@ -1,0 +1,23 @@
+import { getBusinessDate } from "@khazri/domain/businessDate";
+import * as v from "valibot";
+import { retryOnConflict } from "../core/conflicts.js";
+import { addStateChange, getGuestEntryReference } from "./queueDocuments.js";
+
+export const leaveQueue = {
+  access: "member",
+  schema: v.object({}),
+  handler: (_input, { database, caller, now }) =>
+    retryOnConflict(async () => {
+      const snapshot = await getGuestEntryReference(
+        database,
+        getBusinessDate(now),
+        caller.id,
+      ).get();
+      if (!snapshot.exists || ["admitted", "left"].includes(snapshot.get("state"))) {
+        return;
+      }
+      const batch = database.batch();
+      addStateChange(batch, database, snapshot, { state: "left" });
+      await batch.commit();
+    }),
+};
