@@ -1,0 +1,36 @@
+import { constants } from "node:os";
+
+const STOP_SIGNALS = ["SIGINT", "SIGTERM", "SIGHUP"];
+
+/**
+ * Runs `main({ onExit })` and exits with the code that it resolves with. The callbacks passed to
+ * `onExit` run first, also after an error or a signal.
+ */
+export const runCommand = async (main) => {
+  const exitCallbacks = [];
+  let isExiting = false;
+
+  const exit = async (exitCode, error) => {
+    if (isExiting) {
+      return;
+    }
+    isExiting = true;
+    if (error) {
+      // A subclass such as TypeError is a defect, whose stack trace is needed.
+      console.error(error.name === "Error" ? error.message : error);
+    }
+    await Promise.allSettled(exitCallbacks.map(async (callback) => callback()));
+    process.exit(exitCode);
+  };
+
+  for (const signal of STOP_SIGNALS) {
+    process.on(signal, () => exit(128 + constants.signals[signal]));
+  }
+  process.on("uncaughtException", (error) => exit(1, error));
+
+  try {
+    await exit(await main({ onExit: (callback) => exitCallbacks.push(callback) }));
+  } catch (error) {
+    await exit(1, error);
+  }
+};

@@ -1,0 +1,22 @@
+import { checkEmulatorPrerequisites, checkPortsAreFree } from "./prerequisites.mjs";
+import { startEmulators } from "./startEmulators.mjs";
+import { startPreview } from "./startPreview.mjs";
+
+/**
+ * Starts the Auth and Firestore emulators and, if `hasApp`, the Functions emulator and the preview.
+ * With `shouldWatch`, the preview follows edits, so a failed first build is not fatal.
+ */
+export const startStack = async ({ ports, hasApp = true, shouldWatch = false, onExit }) => {
+  checkEmulatorPrerequisites();
+  await checkPortsAreFree(ports);
+
+  console.log(`Starting the Firebase emulators${hasApp ? " and building the preview" : ""}…`);
+  const [emulators, isPreviewBuilt] = await Promise.all([
+    startEmulators({ ports, hasFunctions: hasApp, onExit }),
+    hasApp && startPreview({ ports, shouldWatch, onExit }),
+  ]);
+  if (hasApp && !isPreviewBuilt && !shouldWatch) {
+    throw new Error("Stopping, because the preview has no bundle.");
+  }
+  return emulators;
+};
