@@ -13,6 +13,7 @@ export const noteSchema = createTextSchema(MAX_NOTE_LENGTH);
 export const cancellationReasonSchema = createTextSchema(MAX_REASON_LENGTH);
 export const guestsSchema = createIntegerSchema(1, MAX_GUEST_COUNT);
 export const qtySchema = createIntegerSchema(1, MAX_LINE_QTY);
+export const expectedTotalSchema = createIntegerSchema(0, Number.MAX_SAFE_INTEGER);
 
 const hasDistinctItems = (lines) =>
   new Set(lines.map((line) => line.menuItemId)).size === lines.length;

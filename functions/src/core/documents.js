@@ -8,8 +8,12 @@ export const parseSnapshot = (snapshot) =>
 
 export const readDocument = async (reference) => parseSnapshot(await reference.get());
 
+export const getSettingsReference = (database) => database.doc("settings/reservation");
+
+export const parseSettings = (snapshot) => applySettingsDefaults(snapshot.data());
+
 export const readReservationSettings = async (database) =>
-  applySettingsDefaults((await database.doc("settings/reservation").get()).data());
+  parseSettings(await getSettingsReference(database).get());
 
 /** Derives a document id from `parts`, so that a replayed request addresses the same document. */
 export const deriveId = (...parts) =>

@@ -3,7 +3,8 @@ import { HttpsError } from "firebase-functions/https";
 import * as v from "valibot";
 import { authorizeCaller } from "./callerGuard.js";
 import { coreRefusals } from "./coreRefusals.js";
-import { readDocument } from "./documents.js";
+import { parseSnapshot } from "./documents.js";
+import { createPrefetchedReader } from "./prefetch.js";
 import { Refusal } from "./refusal.js";
 
 /**
@@ -11,11 +12,14 @@ import { Refusal } from "./refusal.js";
  * @property {"anyone" | "signedIn" | "member" | "admin" | "manager"} access
  * @property {object} schema The valibot schema of the request.
  * @property {(input: object, context: OperationContext) => Promise<object | void>} handler
+ * @property {(input: object, context: { database: object, callerId: string }) => object[]}
+ *   [listPrefetchReferences] Documents to read in the same round trip as the caller's.
  *
  * @typedef {object} OperationContext
  * @property {string} operationName
  * @property {object | null} caller See authorizeCaller; null when `access` is "anyone".
  * @property {FirebaseFirestore.Firestore} database
+ * @property {import("./prefetch.js").Reader} [prefetchedReader] Absent when `access` is "anyone".
  * @property {import("firebase-admin/auth").Auth} auth
  * @property {number} now Epoch milliseconds.
  * @property {string} clientAddress
@@ -23,26 +27,32 @@ import { Refusal } from "./refusal.js";
 
 const languageSchema = v.fallback(v.picklist(LANGUAGES), DEFAULT_LANGUAGE);
 
-const parseInput = (schema, data) => {
-  const result = v.safeParse(schema, data ?? {}, { abortEarly: true });
-  if (!result.success) {
-    const [issue] = result.issues;
+const getValidInput = (parseResult) => {
+  if (!parseResult.success) {
+    const [issue] = parseResult.issues;
     throw coreRefusals.invalidInput({
       fieldPath: v.getDotPath(issue) ?? "request",
       reason: `${issue.type} check failed`,
     });
   }
-  return result.output;
+  return parseResult.output;
 };
 
-const loadCaller = async (access, token, database) => {
+const loadCaller = async ({ access, listPrefetchReferences }, parseResult, token, database) => {
   if (access === "anyone") {
-    return null;
+    return { caller: null };
   }
   if (!token) {
     throw coreRefusals.signInRequired();
   }
-  return authorizeCaller(access, await readDocument(database.doc(`users/${token.uid}`)), token);
+  const userReference = database.doc(`users/${token.uid}`);
+  const references =
+    parseResult.success && listPrefetchReferences
+      ? listPrefetchReferences(parseResult.output, { database, callerId: token.uid })
+      : [];
+  const prefetchedReader = await createPrefetchedReader(database, [userReference, ...references]);
+  const [userSnapshot] = await prefetchedReader.getAll(userReference);
+  return { caller: authorizeCaller(access, parseSnapshot(userSnapshot), token), prefetchedReader };
 };
 
 const toHttpsError = ({ status, message, errorCode, detail, data }, language) =>
@@ -51,9 +61,11 @@ const toHttpsError = ({ status, message, errorCode, detail, data }, language) =>
 /** Authorizes the caller, validates `data` and runs the handler of `operation`. */
 export const executeOperation = async (operation, { data, token, ...context }) => {
   try {
-    const caller = await loadCaller(operation.access, token, context.database);
-    const input = parseInput(operation.schema, data);
-    return (await operation.handler(input, { ...context, caller })) ?? {};
+    // A caller without access gets that refusal even when the input is invalid too.
+    const parseResult = v.safeParse(operation.schema, data ?? {}, { abortEarly: true });
+    const callerContext = await loadCaller(operation, parseResult, token, context.database);
+    const input = getValidInput(parseResult);
+    return (await operation.handler(input, { ...context, ...callerContext })) ?? {};
   } catch (error) {
     if (error instanceof Refusal) {
       throw toHttpsError(error, v.parse(languageSchema, data?.language));

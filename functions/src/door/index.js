@@ -1,1 +1,1 @@
-export {};
+export { checkInReservation, undoCheckIn } from "./checkIn.js";

@@ -1,0 +1,64 @@
+import { createRequiredTextSchema, idSchema } from "@khazri/domain/fieldSchemas";
+import { getCheckInError } from "@khazri/domain/reservationStatus";
+import * as v from "valibot";
+import { deriveId } from "../core/documents.js";
+import { addActiveReservation } from "../reservations/guestBookings.js";
+import { changeReservation, listReservationReferences } from "../reservations/reservationStore.js";
+import { assertActionAllowed } from "../reservations/ruleChecks.js";
+import { readAvailability, reoccupyTable } from "../reservations/tableAvailability.js";
+import { doorRefusals } from "./doorRefusals.js";
+import { findReservationIdByCode } from "./findReservationByCode.js";
+
+/** Long enough that a foreign QR code is answered as unknown; Firestore indexes 1,500 bytes. */
+const MAX_SCANNED_CODE_LENGTH = 500;
+
+export const checkInReservation = {
+  access: "admin",
+  schema: v.pipe(
+    v.object({
+      clientRequestId: idSchema,
+      scannedCode: v.nullish(createRequiredTextSchema(MAX_SCANNED_CODE_LENGTH)),
+      reservationId: v.nullish(idSchema),
+      confirmsPending: v.nullish(v.boolean(), false),
+    }),
+    v.check(({ scannedCode, reservationId }) => Boolean(scannedCode || reservationId)),
+  ),
+  handler: async (input, context) => {
+    const { database, caller, now } = context;
+    const reservationId =
+      input.reservationId ?? (await findReservationIdByCode(context, input.scannedCode));
+    const checkInRequestId = deriveId(caller.id, input.clientRequestId);
+
+    await changeReservation(context, reservationId, async (reservation, reader, batch) => {
+      if (reservation.checkInRequestId === checkInRequestId) {
+        return null;
+      }
+      const { confirmsPending } = input;
+      const errorCode = getCheckInError({ reservation, now, confirmsPending });
+      if (errorCode) {
+        throw doorRefusals[errorCode](reservation);
+      }
+      if (reservation.status === "noShow") {
+        reoccupyTable(batch, await readAvailability(reader, database, reservation), reservation);
+        addActiveReservation(batch, database, reservation);
+      }
+      return { status: "seated", checkedInAt: new Date(now), checkInRequestId };
+    });
+    return { reservationId };
+  },
+};
+
+/** Keeps `checkInRequestId`, so that a late replay of the undone check-in seats nobody. */
+export const undoCheckIn = {
+  access: "admin",
+  schema: v.object({ reservationId: idSchema }),
+  listPrefetchReferences: listReservationReferences,
+  handler: ({ reservationId }, context) =>
+    changeReservation(context, reservationId, (reservation) => {
+      if (reservation.status === "confirmed") {
+        return null;
+      }
+      assertActionAllowed("undoCheckIn", reservation, context);
+      return { status: "confirmed", checkedInAt: null };
+    }),
+};
