@@ -41,7 +41,7 @@ export const readBookingParty = async (reader, context, input) => {
   }
   const owner = await readCardOwner(reader, context, card);
   if (card.blocked) {
-    throw cardRefusals.cardBlocked({ memberCardId });
+    throw cardRefusals.cardBlocked(card);
   }
   return { ...getMemberFields(owner), memberCardId, memberCardNumber: card.cardNumber };
 };
