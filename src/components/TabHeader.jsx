@@ -1,0 +1,39 @@
+import { StyleSheet, View } from "react-native";
+import spacing, { sizes } from "@assets/spacing";
+import AppText from "./AppText";
+
+const TabHeader = ({ title, eyebrow, subtitle, right }) => (
+  <View style={styles.header}>
+    <View style={styles.texts}>
+      {Boolean(eyebrow) && (
+        <AppText variant="small" color="textMuted">
+          {eyebrow}
+        </AppText>
+      )}
+      <AppText role="heading" variant="title" numberOfLines={2}>
+        {title}
+      </AppText>
+      {Boolean(subtitle) && (
+        <AppText variant="small" color="textMuted">
+          {subtitle}
+        </AppText>
+      )}
+    </View>
+    {right && <View style={styles.right}>{right}</View>}
+  </View>
+);
+
+export default TabHeader;
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
+  texts: { flex: 1, minHeight: sizes.touchTarget, justifyContent: "center" },
+  right: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+});
