@@ -24,4 +24,7 @@ export const getTonightSlot = (now, slotOffset) => {
 
 /** Returns the time `minuteCount` minutes before `now`, but not before the last rollover. */
 export const getRecentTime = (now, minuteCount) =>
-  Math.max(now - minuteCount * MINUTE_MS, getTimeOnBusinessDate(getBusinessDate(now), ROLLOVER_HOUR));
+  Math.max(
+    now - minuteCount * MINUTE_MS,
+    getTimeOnBusinessDate(getBusinessDate(now), ROLLOVER_HOUR),
+  );

@@ -1,0 +1,85 @@
+import { getBusinessDate, MINUTE_MS } from "@khazri/domain/businessDate";
+import { CARD_IDS, QUEUE_ENTRY_IDS, RESERVATION_IDS } from "../seedIds.js";
+import { getNightDate, getNightTime, getRecentTime } from "../seedTimes.js";
+import { MEMBERS } from "./members.js";
+
+export const listQueueEntries = (now) =>
+  [
+    { userId: "tural", guestCount: 3 },
+    { guestName: "Samir Əhmədov", guestPhone: "+994558264017", guestCount: 2 },
+    { userId: "sevinc", guestCount: 4 },
+  ].map((party, index) => ({
+    id: QUEUE_ENTRY_IDS[index],
+    joinedAt: getRecentTime(now, 18 - index * 7),
+    ...party,
+  }));
+
+/**
+ * Returns a held and a blocked table for tonight and for tomorrow, which the map opens on after
+ * closing. The holds last the whole night, so that they stay visible.
+ */
+export const listTableRestrictions = (now) =>
+  [0, 1].flatMap((nightOffset) => {
+    const businessDate = getNightDate(now, nightOffset);
+    const expiresAt = getNightTime(now, nightOffset + 1, "12:00");
+    return [
+      { businessDate, tableId: "T9", status: "held", holdId: `hold-${nightOffset}`, expiresAt },
+      { businessDate, tableId: "S10", status: "unavailable", isBlocked: true },
+    ];
+  });
+
+const buildAuditEvent = (actorId, action, at, subject) => ({
+  id: `${action}-${subject.subjectId}`,
+  actorId,
+  actorName: MEMBERS.find(({ id }) => id === actorId).displayName,
+  action,
+  amount: null,
+  businessDate: getBusinessDate(at),
+  at,
+  ...subject,
+});
+
+const describeReservation = ({ id, tableLabel, guestName }) => ({
+  subjectId: id,
+  subjectLabel: `${tableLabel} · ${guestName}`,
+});
+
+const listVisitEvents = (reservation) => {
+  const { checkedInAt, completedAt, total } = reservation;
+  const subject = describeReservation(reservation);
+  return [
+    checkedInAt && buildAuditEvent("door", "checkInReservation", checkedInAt, subject),
+    completedAt &&
+      buildAuditEvent("door", "completeBill", completedAt, { ...subject, amount: total }),
+  ].filter(Boolean);
+};
+
+export const listAuditEvents = (now, reservations) => {
+  const discounted = reservations.find(({ id }) => id === RESERVATION_IDS.leylaDiscounted);
+  return [
+    ...reservations
+      .filter(({ startAt }) => startAt > getNightTime(now, -20, "12:00"))
+      .flatMap(listVisitEvents),
+    buildAuditEvent("manager", "adjustBill", discounted.completedAt - MINUTE_MS, {
+      ...describeReservation(discounted),
+      amount: discounted.discount,
+    }),
+    buildAuditEvent("manager", "topUpCard", getNightTime(now, -3, "22:15"), {
+      subjectId: CARD_IDS.leylaBlue,
+      subjectLabel: "Leyla Məmmədova · •••• 4821",
+      amount: 50000,
+    }),
+    buildAuditEvent("manager", "setTableBlocked", getRecentTime(now, 95), {
+      subjectId: "S10",
+      subjectLabel: "S10",
+    }),
+    buildAuditEvent("door", "setMenuItemAvailability", getRecentTime(now, 40), {
+      subjectId: "vintage-champagne",
+      subjectLabel: "Vintage champagne",
+    }),
+    buildAuditEvent("door", "createMember", getRecentTime(now, 70), {
+      subjectId: "newcomer",
+      subjectLabel: "Fidan Hüseynli",
+    }),
+  ];
+};
