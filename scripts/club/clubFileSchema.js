@@ -1,5 +1,5 @@
+import { areOpeningHoursValid } from "@khazri/domain/bookingRules";
 import {
-  areOpeningHoursValid,
   menuItemSchema,
   reservationSettingsFieldsSchema,
   tableSchema,
