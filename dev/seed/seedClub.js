@@ -3,10 +3,11 @@ import { addAccount } from "../../functions/src/accounts/accountDocuments.js";
 import { hashPassword } from "../../functions/src/accounts/passwords.js";
 import { importClub } from "../../scripts/club/importClub.js";
 import { buildCardDocuments, buildPaymentEntry } from "./builders/buildCardDocuments.js";
-import { buildQueueDocuments } from "./builders/buildQueueDocuments.js";
+import { buildQueueDocuments, buildQueueEntry } from "./builders/buildQueueDocuments.js";
 import { buildReservation } from "./builders/buildReservation.js";
 import {
   buildAvailabilityDocument,
+  buildHoldDocuments,
   buildReservationDocuments,
 } from "./builders/buildReservationDocuments.js";
 import { commitDocuments, toDocument } from "./builders/documents.js";
@@ -14,7 +15,12 @@ import { ANNOUNCEMENTS } from "./data/announcements.js";
 import { listCards } from "./data/cards.js";
 import { listMemberReservations } from "./data/memberReservations.js";
 import { MEMBERS } from "./data/members.js";
-import { listAuditEvents, listQueueEntries, listTableRestrictions } from "./data/nightActivity.js";
+import {
+  listAuditEvents,
+  listBlockedTables,
+  listHolds,
+  listQueueEntries,
+} from "./data/nightActivity.js";
 import { listWeekReservations } from "./data/weekReservations.js";
 import { club, readPhotoUrl, TEST_PASSWORD } from "./seedFiles.js";
 import { getNightTime } from "./seedTimes.js";
@@ -65,9 +71,10 @@ const buildVisitDocuments = (cards, now) => {
 };
 
 const buildNightDocuments = (now) => [
-  ...listTableRestrictions(now).map(buildAvailabilityDocument),
+  ...listBlockedTables(now).map(buildAvailabilityDocument),
+  ...listHolds(now).flatMap(buildHoldDocuments),
   ...listQueueEntries(now).flatMap((options) =>
-    buildQueueDocuments(options, getMemberContext(options.userId, [], now)),
+    buildQueueDocuments(buildQueueEntry(options, getMemberContext(options.userId, [], now))),
   ),
   ...ANNOUNCEMENTS.map(({ hoursAgo, ...announcement }) =>
     toDocument("announcements", {

@@ -1,9 +1,10 @@
 import { randomInt, randomUUID } from "node:crypto";
+import { ROLLOVER_HOUR } from "@khazri/domain/businessDate";
 import { getDefaultGradientName } from "@khazri/domain/cards";
 import { createSearchTokens } from "@khazri/domain/search";
 import { parseSnapshot, readDocument } from "../../functions/src/core/documents.js";
 import { buildCardDocuments } from "./builders/buildCardDocuments.js";
-import { buildQueueDocuments } from "./builders/buildQueueDocuments.js";
+import { buildQueueDocuments, buildQueueEntry } from "./builders/buildQueueDocuments.js";
 import { buildReservation } from "./builders/buildReservation.js";
 import { buildReservationDocuments } from "./builders/buildReservationDocuments.js";
 import { commitDocuments, toDocument } from "./builders/documents.js";
@@ -29,7 +30,7 @@ const getDefaultStartTime = (status, now) => {
 
 /**
  * Adds a reservation, by default a confirmed one on T12 tonight, and resolves with it.
- * A completed bill is paid at the till.
+ * A completed bill is paid at the till. The table must be free on that night.
  *
  * @param {object} options `userId`, and any of buildReservation's options but `payment`.
  */
@@ -65,12 +66,18 @@ export const addCard = async (context, { balance = 0, ...options }) => {
 };
 
 /**
- * Adds a party to tonight's queue, by default waiting at its end. Resolves with `{ id }`.
+ * Adds a party to tonight's queue, by default waiting at its end. Resolves with the entry.
  *
  * @param {object} options `userId` or `guestName`, and any field of a queue entry.
  */
-export const addQueueEntry = async (context, { id = randomUUID(), ...options }) => {
-  const memberContext = await readMemberContext(context, options.userId);
-  await commitDocuments(context.database, buildQueueDocuments({ id, ...options }, memberContext));
-  return { id };
+export const addQueueEntry = async (context, options) => {
+  const queueEntry = buildQueueEntry(options, await readMemberContext(context, options.userId));
+  await commitDocuments(context.database, buildQueueDocuments(queueEntry));
+  return queueEntry;
 };
+
+/** Makes the queue and tonight's booking available at any time of day. */
+export const openClubAllDay = ({ database }) =>
+  database
+    .doc("settings/reservation")
+    .update({ openHour: ROLLOVER_HOUR, closeHour: ROLLOVER_HOUR });

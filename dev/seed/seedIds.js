@@ -23,5 +23,3 @@ export const RESERVATION_IDS = {
   tonightPaid: "tonight-paid",
   tonightCancelled: "tonight-cancelled",
 };
-
-export const QUEUE_ENTRY_IDS = ["queue-first", "queue-second", "queue-third"];

@@ -64,6 +64,7 @@ export const buildCardDocuments = ({ gradientName, entries, ...card }) => {
       ...card,
       balance: transactions.reduce((sum, transaction) => sum + getSignedAmount(transaction), 0),
     }),
+    toDocument("cardNumbers", { id: card.cardNumber, memberCardId: card.id }),
     ...transactions.map((transaction) => toDocument("transactions", transaction)),
   ];
 };

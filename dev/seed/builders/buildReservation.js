@@ -30,7 +30,7 @@ const deriveCodes = (id) => {
   const encodeDigest = (alphabet, length) =>
     Array.from(digest.subarray(0, length), (byte) => alphabet[byte % alphabet.length]).join("");
   return {
-    qrToken: digest.toString("base64url", 8, 32),
+    qrToken: digest.toString("base64url", 14),
     entryCode: encodeDigest(ENTRY_CODE_ALPHABET, ENTRY_CODE_LENGTH),
     barcode: encodeDigest("0123456789", BARCODE_LENGTH),
   };
@@ -106,7 +106,7 @@ export const buildReservation = (options, { user, cards, now }) => {
     memberCardId: primaryCard?.id ?? null,
     memberCardNumber: primaryCard?.cardNumber ?? null,
     guests: Math.min(DEFAULT_GUEST_COUNT, table.seats),
-    note: null,
+    note: "",
     cancelledBy: status === "cancelled" ? "guest" : null,
     cancellationReason: null,
     createdBy: user?.id ?? "door",

@@ -14,15 +14,31 @@ export const buildAvailabilityDocument = ({ businessDate, tableId, ...fields }) 
     ...fields,
   });
 
-const buildOccupancyDocuments = ({ id, status, businessDate, tableId }) => {
-  if (isActiveStatus(status)) {
-    return [
-      buildAvailabilityDocument({ businessDate, tableId, status: "reserved", reservationId: id }),
-    ];
+export const buildHoldDocuments = ({ userId, ...hold }) => {
+  const { businessDate, tableId, holdId, expiresAt } = hold;
+  return [
+    buildAvailabilityDocument({ businessDate, tableId, status: "held", holdId, expiresAt }),
+    toDocument("guestBookings", { id: userId, hold }),
+  ];
+};
+
+const buildOccupancyDocuments = ({ id, userId, status, businessDate, tableId }) => {
+  if (status === "noShow") {
+    return [buildAvailabilityDocument({ businessDate, tableId, status: "unavailable" })];
   }
-  return status === "noShow"
-    ? [buildAvailabilityDocument({ businessDate, tableId, status: "unavailable" })]
-    : [];
+  if (!isActiveStatus(status)) {
+    return [];
+  }
+  const availability = buildAvailabilityDocument({
+    businessDate,
+    tableId,
+    status: "reserved",
+    reservationId: id,
+  });
+  const activeReservations = { [id]: businessDate };
+  return userId
+    ? [availability, toDocument("guestBookings", { id: userId, activeReservations })]
+    : [availability];
 };
 
 /** Returns the reservation's document and those that the server keeps in step with it. */

@@ -18,10 +18,11 @@ const toStoredFields = (fields) =>
     ]),
   );
 
+/** Merges, because several reservations or queue entries contribute to one document. */
 export const commitDocuments = (database, documents) => {
   const batch = database.batch();
   for (const { path, fields } of documents) {
-    batch.set(database.doc(path), toStoredFields(fields), { mergeFields: Object.keys(fields) });
+    batch.set(database.doc(path), toStoredFields(fields), { merge: true });
   }
   return batch.commit();
 };

@@ -1,5 +1,6 @@
 import { getBusinessDate, MINUTE_MS } from "@khazri/domain/businessDate";
-import { CARD_IDS, QUEUE_ENTRY_IDS, RESERVATION_IDS } from "../seedIds.js";
+import { getAvailabilityId } from "@khazri/domain/tableStatus";
+import { CARD_IDS, RESERVATION_IDS } from "../seedIds.js";
 import { getNightDate, getNightTime, getRecentTime } from "../seedTimes.js";
 import { MEMBERS } from "./members.js";
 
@@ -9,24 +10,30 @@ export const listQueueEntries = (now) =>
     { guestName: "Samir Əhmədov", guestPhone: "+994558264017", guestCount: 2 },
     { userId: "sevinc", guestCount: 4 },
   ].map((party, index) => ({
-    id: QUEUE_ENTRY_IDS[index],
     joinedAt: getRecentTime(now, 18 - index * 7),
     ...party,
   }));
 
-/**
- * Returns a held and a blocked table for tonight and for tomorrow, which the map opens on after
- * closing. The holds last the whole night, so that they stay visible.
- */
-export const listTableRestrictions = (now) =>
-  [0, 1].flatMap((nightOffset) => {
-    const businessDate = getNightDate(now, nightOffset);
-    const expiresAt = getNightTime(now, nightOffset + 1, "12:00");
-    return [
-      { businessDate, tableId: "T9", status: "held", holdId: `hold-${nightOffset}`, expiresAt },
-      { businessDate, tableId: "S10", status: "unavailable", isBlocked: true },
-    ];
-  });
+// Tomorrow has a held and a blocked table too, since it is the first bookable night after closing.
+
+export const listBlockedTables = (now) =>
+  [0, 1].map((nightOffset) => ({
+    businessDate: getNightDate(now, nightOffset),
+    tableId: "S10",
+    status: "unavailable",
+    isBlocked: true,
+  }));
+
+/** The holds last until their night ends, so that they stay on the map. */
+export const listHolds = (now) =>
+  ["kamran", "tural"].map((userId, nightOffset) => ({
+    userId,
+    holdId: `${userId}-hold`,
+    tableId: "T9",
+    businessDate: getNightDate(now, nightOffset),
+    startedAt: now,
+    expiresAt: getNightTime(now, nightOffset + 1, "12:00"),
+  }));
 
 const buildAuditEvent = (actorId, action, at, subject) => ({
   id: `${action}-${subject.subjectId}`,
@@ -39,10 +46,7 @@ const buildAuditEvent = (actorId, action, at, subject) => ({
   ...subject,
 });
 
-const describeReservation = ({ id, tableLabel, guestName }) => ({
-  subjectId: id,
-  subjectLabel: `${tableLabel} · ${guestName}`,
-});
+const describeReservation = ({ id, tableLabel }) => ({ subjectId: id, subjectLabel: tableLabel });
 
 const listVisitEvents = (reservation) => {
   const { checkedInAt, completedAt, total } = reservation;
@@ -66,11 +70,11 @@ export const listAuditEvents = (now, reservations) => {
     }),
     buildAuditEvent("manager", "topUpCard", getNightTime(now, -3, "22:15"), {
       subjectId: CARD_IDS.leylaBlue,
-      subjectLabel: "Leyla Məmmədova · •••• 4821",
+      subjectLabel: "Leyla Məmmədova •••• 4821",
       amount: 50000,
     }),
     buildAuditEvent("manager", "setTableBlocked", getRecentTime(now, 95), {
-      subjectId: "S10",
+      subjectId: getAvailabilityId(getBusinessDate(now), "S10"),
       subjectLabel: "S10",
     }),
     buildAuditEvent("door", "setMenuItemAvailability", getRecentTime(now, 40), {
