@@ -3,7 +3,7 @@ import { createRequiredTextSchema, nameSchema, phoneSchema } from "./fieldSchema
 import { ROOT_USERNAME } from "./roles.js";
 
 export const MIN_PASSWORD_LENGTH = 8;
-const MAX_PASSWORD_LENGTH = 128;
+export const MAX_PASSWORD_LENGTH = 128;
 const MAX_LOGIN_LENGTH = 64;
 
 /** The size of the decoded JPEG. As base64 it stays well under Firestore's 1 MiB per document. */

@@ -46,11 +46,15 @@ export const verifyPassword = async (password, passwordHash) => {
 
 const pickCharacter = (alphabet) => alphabet[randomInt(alphabet.length)];
 
-/** The password has 49 random bits and starts with a letter, so spreadsheets keep it as text. */
-export const createTemporaryPassword = async () => {
-  const temporaryPassword = Array.from({ length: TEMPORARY_PASSWORD_LENGTH }, (_, index) =>
+/** Has 49 random bits and starts with a letter, so spreadsheets keep it as text. */
+export const generateTemporaryPassword = () =>
+  Array.from({ length: TEMPORARY_PASSWORD_LENGTH }, (_, index) =>
     pickCharacter(index === 0 ? LETTERS : LETTERS_AND_DIGITS),
   ).join("");
-  const passwordHash = await createHash(temporaryPassword, TEMPORARY_PASSWORD_COST);
-  return { temporaryPassword, passwordHash };
+
+export const hashTemporaryPassword = (password) => createHash(password, TEMPORARY_PASSWORD_COST);
+
+export const createTemporaryPassword = async () => {
+  const temporaryPassword = generateTemporaryPassword();
+  return { temporaryPassword, passwordHash: await hashTemporaryPassword(temporaryPassword) };
 };

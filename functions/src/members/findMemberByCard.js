@@ -1,7 +1,9 @@
 import { cardNumberSchema } from "@khazri/domain/memberSchemas";
 import * as v from "valibot";
 import { getUserReference } from "../accounts/accountDocuments.js";
+import { cardRefusals } from "../cards/cardRefusals.js";
 import { parseSnapshot, readDocument } from "../core/documents.js";
+import { reservationRefusals } from "../reservations/reservationRefusals.js";
 import { memberRefusals } from "./memberRefusals.js";
 
 const readCardByNumber = async (database, cardNumber) => {
@@ -20,10 +22,10 @@ export const findMemberByCard = {
       throw memberRefusals.unknownCardNumber();
     }
     if (card.blocked) {
-      throw memberRefusals.memberCardBlocked({ memberCardId: card.id });
+      throw cardRefusals.cardBlocked(card);
     }
     if (member.disabled) {
-      throw memberRefusals.memberDisabled({ userId: member.id });
+      throw reservationRefusals.memberDisabled({ userId: member.id });
     }
     return { userId: member.id, memberCardId: card.id, displayName: member.displayName };
   },

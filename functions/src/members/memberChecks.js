@@ -1,6 +1,7 @@
 import { isRootUser } from "@khazri/domain/roles";
 import { getLoginReference, getUserReference } from "../accounts/accountDocuments.js";
 import { accountRefusals } from "../accounts/accountRefusals.js";
+import { cardRefusals } from "../cards/cardRefusals.js";
 import { parseSnapshot, readDocument } from "../core/documents.js";
 import { memberRefusals } from "./memberRefusals.js";
 
@@ -9,7 +10,7 @@ export const readEditableMember = async (database, userId) => {
   const snapshot = await getUserReference(database, userId).get();
   const member = parseSnapshot(snapshot);
   if (!member) {
-    throw memberRefusals.memberNotFound({ userId });
+    throw cardRefusals.memberNotFound({ userId });
   }
   if (isRootUser(member)) {
     throw accountRefusals.rootProtected();

@@ -1,15 +1,6 @@
 import { defineRefusals } from "../core/refusal.js";
 
 export const memberRefusals = defineRefusals({
-  memberNotFound: ({ userId }) => ({
-    status: "not-found",
-    message: `User ${userId} does not exist.`,
-    detail: {
-      az: "Üzv tapılmadı.",
-      en: "This member was not found.",
-      ru: "Член клуба не найден.",
-    },
-  }),
   unknownCardNumber: () => ({
     status: "not-found",
     message: "cardNumber belongs to no existing user.",
@@ -17,24 +8,6 @@ export const memberRefusals = defineRefusals({
       az: "Bu kart nömrəsi ilə üzv tapılmadı.",
       en: "No member has this card number.",
       ru: "Член клуба с таким номером карты не найден.",
-    },
-  }),
-  memberCardBlocked: ({ memberCardId }) => ({
-    status: "failed-precondition",
-    message: `Card ${memberCardId} is blocked.`,
-    detail: {
-      az: "Bu kart bloklanıb.",
-      en: "This card is blocked.",
-      ru: "Эта карта заблокирована.",
-    },
-  }),
-  memberDisabled: ({ userId }) => ({
-    status: "failed-precondition",
-    message: `User ${userId} is disabled.`,
-    detail: {
-      az: "Bu üzvün hesabı deaktiv edilib.",
-      en: "This member's account is disabled.",
-      ru: "Аккаунт этого члена клуба отключён.",
     },
   }),
   phoneTaken: ({ userId }) => ({

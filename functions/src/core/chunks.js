@@ -1,0 +1,5 @@
+/** Splits `items` into arrays of `chunkSize`; the last one may be shorter. */
+export const splitIntoChunks = (items, chunkSize) =>
+  Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
+    items.slice(index * chunkSize, (index + 1) * chunkSize),
+  );
