@@ -1,0 +1,76 @@
+import { ROLLOVER_HOUR } from "@khazri/domain/businessDate";
+import { parseSnapshot, readDocument } from "../../functions/src/core/documents.js";
+import { connectBackend } from "../stack/connectBackend.mjs";
+import { firebaseConfig, HOST } from "../stack/settings.mjs";
+import { TEST_PASSWORD } from "./signIn.mjs";
+
+const FUNCTIONS_REGION = "europe-west3";
+
+const postJson = async (url, body, headers) => {
+  const response = await fetch(url, {
+    method: "POST",
+    headers: { "Content-Type": "application/json", ...headers },
+    body: JSON.stringify(body),
+  });
+  const { error, ...responseBody } = await response.json();
+  if (error) {
+    const message = `POST ${url} returned HTTP ${response.status}: ${error.message}`;
+    throw Object.assign(new Error(message), { details: error.details });
+  }
+  return responseBody;
+};
+
+/** Returns what tests and scenes use to arrange and inspect the emulated backend. */
+export const createBackendDriver = (ports) => {
+  const backend = connectBackend(ports);
+  const { database } = backend;
+  const { projectId, apiKey } = firebaseConfig;
+  const functionsUrl = `http://${HOST}:${ports.functionsPort}/${projectId}/${FUNCTIONS_REGION}`;
+  const accountsUrl = `http://${HOST}:${ports.authPort}/identitytoolkit.googleapis.com/v1/accounts`;
+
+  const callFunction = async (functionName, data, headers) => {
+    const body = { data: { language: "en", ...data } };
+    return (await postJson(`${functionsUrl}/${functionName}`, body, headers)).result;
+  };
+
+  const createIdToken = async (username) => {
+    const { customToken } = await callFunction("createSession", {
+      loginIdentifier: username,
+      password: TEST_PASSWORD,
+    });
+    const { idToken } = await postJson(`${accountsUrl}:signInWithCustomToken?key=${apiKey}`, {
+      token: customToken,
+      returnSecureToken: true,
+    });
+    return idToken;
+  };
+
+  /** `filters` maps field names to required values. */
+  const findDocuments = async (collectionPath, filters = {}) => {
+    const query = Object.entries(filters).reduce(
+      (filteredQuery, [field, value]) => filteredQuery.where(field, "==", value),
+      database.collection(collectionPath),
+    );
+    return (await query.get()).docs.map(parseSnapshot);
+  };
+
+  const updateSettings = (settings) => database.doc("settings/reservation").update(settings);
+
+  return {
+    ...backend,
+    findDocuments,
+    updateSettings,
+    readDocument: (documentPath) => readDocument(database.doc(documentPath)),
+    getUserId: async (username) => (await findDocuments("users", { username }))[0].id,
+
+    /** Rejects with an error whose `details` are those of the refusal. */
+    callFunctionAs: async (username, functionName, data) =>
+      callFunction(functionName, data, {
+        Authorization: `Bearer ${await createIdToken(username)}`,
+      }),
+
+    /** Makes the current time fall within opening hours, whatever the time of day. */
+    openClubAllDay: () =>
+      updateSettings({ openHour: ROLLOVER_HOUR, closeHour: ROLLOVER_HOUR, closedDates: [] }),
+  };
+};

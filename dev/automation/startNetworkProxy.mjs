@@ -1,0 +1,101 @@
+import { once } from "node:events";
+import { createServer, request as sendRequest } from "node:http";
+import { HOST } from "../stack/settings.mjs";
+
+/** Calls `onResponse` with the upstream response, and closes `response` if either side fails. */
+const forwardRequest = (request, response, onResponse) => {
+  const { url, method, headers } = request;
+  const upstreamRequest = sendRequest(url, { method, headers, agent: false }, onResponse);
+  upstreamRequest.on("error", () => response.destroy());
+  response.on("close", () => upstreamRequest.destroy());
+  request.pipe(upstreamRequest);
+};
+
+const relayResponse = (upstreamResponse, response) => {
+  response.writeHead(upstreamResponse.statusCode, upstreamResponse.headers).flushHeaders();
+  upstreamResponse.on("error", () => response.destroy());
+  upstreamResponse.pipe(response);
+};
+
+/** Chromium resends a request whose connection closes before any response, so send the headers. */
+const truncateResponse = (upstreamResponse, response) => {
+  upstreamResponse.resume().on("end", () => {
+    response.writeHead(upstreamResponse.statusCode, upstreamResponse.headers).flushHeaders();
+    response.socket?.end();
+  });
+};
+
+/**
+ * Starts the HTTP proxy that carries all traffic of one browser context. It reaches only the
+ * preview and the emulators. Unlike request interception, it can also cut Firestore's open streams.
+ */
+export const startNetworkProxy = async (ports) => {
+  const previewHost = `${HOST}:${ports.previewPort}`;
+  const backendHosts = [ports.authPort, ports.firestorePort, ports.functionsPort].map(
+    (port) => `${HOST}:${port}`,
+  );
+  const openBackendResponses = new Set();
+  const functionsToDrop = new Set();
+  const calledFunctions = [];
+  let backendState = "reachable";
+  let stalledHandlers = [];
+
+  const handleBackendRequest = (request, response) => {
+    if (backendState === "unreachable") {
+      response.destroy();
+      return;
+    }
+    if (backendState === "stalled") {
+      stalledHandlers.push(() => response.destroyed || handleBackendRequest(request, response));
+      return;
+    }
+    const { port, pathname } = new URL(request.url);
+    const isCall = Number(port) === ports.functionsPort && request.method === "POST";
+    const functionName = isCall ? pathname.split("/").at(-1) : null;
+    if (functionName) {
+      calledFunctions.push(functionName);
+    }
+    const sendResponse = functionsToDrop.delete(functionName) ? truncateResponse : relayResponse;
+
+    openBackendResponses.add(response);
+    response.on("close", () => openBackendResponses.delete(response));
+    forwardRequest(request, response, (upstream) => sendResponse(upstream, response));
+  };
+
+  const server = createServer((request, response) => {
+    const host = URL.parse(request.url)?.host;
+    if (host === previewHost) {
+      forwardRequest(request, response, (upstream) => relayResponse(upstream, response));
+    } else if (backendHosts.includes(host)) {
+      handleBackendRequest(request, response);
+    } else {
+      response.destroy();
+    }
+  });
+  await once(server.listen(0, HOST), "listening");
+
+  return {
+    url: `http://${HOST}:${server.address().port}`,
+    calledFunctions,
+
+    /** @param {"reachable" | "unreachable" | "stalled"} state */
+    setBackendState: (state) => {
+      backendState = state;
+      if (state !== "reachable") {
+        openBackendResponses.forEach((response) => response.destroy());
+      }
+      const handlers = stalledHandlers;
+      stalledHandlers = [];
+      handlers.forEach((handler) => handler());
+    },
+
+    dropNextResponse: (functionName) => {
+      functionsToDrop.add(functionName);
+    },
+
+    close: () => {
+      server.close();
+      server.closeAllConnections();
+    },
+  };
+};

@@ -1,0 +1,46 @@
+import { readdirSync } from "node:fs";
+import path from "node:path";
+import { LANGUAGES } from "@khazri/domain/languages";
+import { createInstance } from "i18next";
+import { readJsonFile } from "../stack/settings.mjs";
+
+const MESSAGES_DIRECTORY = "src/i18n/messages";
+
+const readMessages = (language) =>
+  Object.fromEntries(
+    readdirSync(MESSAGES_DIRECTORY)
+      .filter((fileName) => fileName.endsWith(".json"))
+      .map((fileName) => [
+        path.parse(fileName).name,
+        readJsonFile(path.join(MESSAGES_DIRECTORY, fileName))[language],
+      ]),
+  );
+
+/** Returns `[key, text]` for every message in the nested `messages`. */
+const flattenMessages = (messages, keyPrefix = "") =>
+  Object.entries(messages).flatMap(([name, value]) =>
+    typeof value === "string"
+      ? [[keyPrefix + name, value]]
+      : flattenMessages(value, `${keyPrefix}${name}.`),
+  );
+
+const i18n = createInstance();
+i18n.init({
+  resources: Object.fromEntries(
+    LANGUAGES.map((language) => [language, { translation: readMessages(language) }]),
+  ),
+  initAsync: false,
+  interpolation: { escapeValue: false },
+  parseMissingKeyHandler: (key) => {
+    throw new Error(`No file in ${MESSAGES_DIRECTORY} has the key "${key}".`);
+  },
+});
+
+/** Returns the app's `t(key, values)` for `language`. */
+export const createTranslator = (language) => i18n.getFixedT(language);
+
+/** Returns the text in `language` of each message that reads `englishText` in English. */
+export const findTranslations = (englishText, language) =>
+  flattenMessages(i18n.getResourceBundle("en", "translation"))
+    .filter(([, text]) => text === englishText)
+    .map(([key]) => i18n.t(key, { lng: language }));
