@@ -126,9 +126,6 @@ const styles = StyleSheet.create({
     fontFamily: fonts.regular,
     fontSize: typography.body.fontSize,
     color: colors.text,
-    // The frame shows the focus.
-    outlineStyle: "solid",
-    outlineWidth: 0,
   },
   inputAfterIcon: { paddingLeft: spacing.md },
   multiline: {

@@ -1,8 +1,10 @@
+import { useEffect, useRef } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
 import colors, { getToneToken, withOpacity } from "@assets/colors";
 import spacing, { radii, sizes } from "@assets/spacing";
+import { repeatLatestToast } from "@utils/toast";
 import AppText from "./AppText";
 import Icon from "./Icon";
 import { getToneIcon } from "./toneIcons";
@@ -35,7 +37,31 @@ const toastConfig = {
 /** Draws what presentToast sends. The host that mounted last receives it. */
 const ToastHost = () => {
   const { top } = useSafeAreaInsets();
-  return <Toast config={toastConfig} topOffset={top + spacing.sm} visibilityTime={VISIBILITY_MS} />;
+  const isShowingRef = useRef(false);
+
+  // A sheet often closes together with its toast; the host beneath it then takes the toast over.
+  useEffect(
+    () => () => {
+      if (isShowingRef.current) {
+        repeatLatestToast();
+      }
+    },
+    [],
+  );
+
+  return (
+    <Toast
+      config={toastConfig}
+      topOffset={top + spacing.sm}
+      visibilityTime={VISIBILITY_MS}
+      onShow={() => {
+        isShowingRef.current = true;
+      }}
+      onHide={() => {
+        isShowingRef.current = false;
+      }}
+    />
+  );
 };
 
 export default ToastHost;

@@ -7,6 +7,7 @@ import colors from "@assets/colors";
 import motion from "@assets/motion";
 import spacing from "@assets/spacing";
 import AppText from "@components/AppText";
+import Icon from "@components/Icon";
 import Touchable from "@components/Touchable";
 import useItemLayouts from "@hooks/useItemLayouts";
 
@@ -45,9 +46,7 @@ const Tab = ({ options, isFocused, ...touchableProps }) => {
       style={styles.tab}
       {...touchableProps}
     >
-      <View aria-hidden>
-        {options.tabBarIcon({ focused: isFocused, color: colors[color], size: ICON_SIZE })}
-      </View>
+      <Icon icon={options.tabBarIcon} color={color} size={ICON_SIZE} />
       <AppText
         variant="caption"
         color={color}
@@ -60,6 +59,7 @@ const Tab = ({ options, isFocused, ...touchableProps }) => {
   );
 };
 
+/** A screen's `tabBarIcon` option is a Lucide component. */
 const TabBar = ({ state, descriptors, navigation, insets }) => {
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   const [layouts, createLayoutHandler] = useItemLayouts();

@@ -1,6 +1,11 @@
 import { AccessibilityInfo } from "react-native";
 import Toast from "react-native-toast-message";
 
+let latestToast = null;
+
+/** Shows the latest toast again, in the host that is now on top. */
+export const repeatLatestToast = () => Toast.show({ type: "message", props: latestToast });
+
 /**
  * @param {object} toast
  * @param {string} toast.message
@@ -9,6 +14,7 @@ import Toast from "react-native-toast-message";
  * @param {() => void} [toast.onPress]
  */
 export const presentToast = ({ message, tone = "success", title, onPress }) => {
-  Toast.show({ type: "message", props: { message, tone, title, onPress } });
+  latestToast = { message, tone, title, onPress };
+  repeatLatestToast();
   AccessibilityInfo.announceForAccessibility(title ? `${title}. ${message}` : message);
 };
