@@ -1,4 +1,5 @@
 import { ROLLOVER_HOUR } from "@khazri/domain/businessDate";
+import { FieldValue } from "firebase-admin/firestore";
 import { parseSnapshot, readDocument } from "../../functions/src/core/documents.js";
 import { connectBackend } from "../stack/connectBackend.mjs";
 import { firebaseConfig, HOST } from "../stack/settings.mjs";
@@ -56,8 +57,20 @@ export const createBackendDriver = (ports) => {
 
   const updateSettings = (settings) => database.doc("settings/reservation").update(settings);
 
+  /** A member's saved language would override the language of the phone under test. */
+  const clearSavedLanguages = async () => {
+    const batch = database.batch();
+    const users = await database.collection("users").select().get();
+    users.forEach(({ ref }) => batch.update(ref, { language: FieldValue.delete() }));
+    await batch.commit();
+  };
+
   return {
     ...backend,
+    reset: async () => {
+      await backend.reset();
+      await clearSavedLanguages();
+    },
     findDocuments,
     updateSettings,
     readDocument: (documentPath) => readDocument(database.doc(documentPath)),

@@ -1,7 +1,7 @@
 /* eslint-env browser */
 import { browserLocalPersistence } from "firebase/auth";
 import { AppRegistry } from "react-native";
-import { createFirestorePushGateway } from "@api/createFirestorePushGateway";
+import createFirestorePushGateway from "@api/createFirestorePushGateway";
 import App from "../../App";
 import { name as appName } from "../../app.json";
 import { createFakeAdapters } from "../fakes/createFakeAdapters";

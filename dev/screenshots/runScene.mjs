@@ -15,10 +15,6 @@ const captureScreen = async (page, filePath) => {
 export const runScene = async ({ scene, variant, browser, backend, ports }) => {
   const { language, viewport } = variant;
   await backend.reset();
-  if (scene.username) {
-    const userId = await backend.getUserId(scene.username);
-    await backend.database.doc(`users/${userId}`).update({ language });
-  }
   await scene.prepare?.(backend);
 
   const appOptions = { language, viewport, deviceScaleFactor: 2, ...scene.appOptions };

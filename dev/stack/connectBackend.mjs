@@ -33,7 +33,7 @@ export const connectBackend = (ports) => {
         deleteEmulatorData(ports.firestorePort, "databases/(default)/documents"),
         deleteEmulatorData(ports.authPort, "accounts"),
       ]);
-      await seedClub({ database, auth, now: Date.now() });
+      await seedClub({ database, now: Date.now() });
     },
 
     close: () => deleteApp(app),
