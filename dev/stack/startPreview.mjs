@@ -2,6 +2,7 @@ import { once } from "node:events";
 import { readdirSync, readFileSync } from "node:fs";
 import { createServer } from "node:http";
 import path from "node:path";
+import { stripVTControlCharacters } from "node:util";
 import Metro from "metro";
 import { getPreviewUrl, HOST } from "./settings.mjs";
 
@@ -43,7 +44,9 @@ const isMetroPath = (pathname) => /^\/assets\/|\.(bundle|map)$/.test(pathname);
 const errorReporter = {
   update: (event) => {
     if (event.type === "bundling_error") {
-      console.error(`The preview bundle failed to build: ${event.error.message}`);
+      console.error(
+        `The preview bundle failed to build: ${stripVTControlCharacters(event.error.message)}`,
+      );
     }
   },
 };
