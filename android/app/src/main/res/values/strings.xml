@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">Khazri</string>
+    <string name="app_name">Xəzri</string>
 </resources>
