@@ -17,6 +17,7 @@ const nodeProject = {
 const UNTRANSPILED_PACKAGES = [
   "(jest-)?react-native[^/]*",
   "@react-native[^/]*",
+  "@notifee",
   "@react-navigation",
   "@shopify",
   "@reduxjs",
@@ -37,7 +38,10 @@ module.exports = {
       testMatch: ["<rootDir>/src/**/*.test.{js,jsx}", "<rootDir>/tests/app/**/*.test.{js,jsx}"],
       transform: { "\\.(m?js|jsx|ts|tsx)$": "babel-jest" },
       transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join("|")})/)`],
-      setupFiles: ["<rootDir>/tests/app/setUpLibraryMocks.js"],
+      setupFiles: [
+        "<rootDir>/tests/app/setUpLibraryMocks.js",
+        "<rootDir>/tests/app/setUpNativeOnlyMocks.js",
+      ],
       setupFilesAfterEnv: ["<rootDir>/tests/app/setUpAppTests.js"],
     },
     {

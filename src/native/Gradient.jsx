@@ -1,0 +1,10 @@
+import LinearGradient from "react-native-linear-gradient";
+
+const TOP_LEFT = { x: 0, y: 0 };
+const BOTTOM_RIGHT = { x: 1, y: 1 };
+
+const Gradient = ({ colors, ...viewProps }) => (
+  <LinearGradient {...viewProps} colors={colors} start={TOP_LEFT} end={BOTTOM_RIGHT} />
+);
+
+export default Gradient;
