@@ -1,0 +1,38 @@
+import { limit as limitTo, orderBy, where } from "firebase/firestore";
+import { ACTIVE_STATUSES, PAST_STATUSES } from "@khazri/domain/reservationStatus";
+import callFunction from "../callFunction";
+import { buildQuery, watchDocument, watchQuery } from "../firestoreReads";
+import { MAX_LIST_LENGTH, PAGE_SIZE } from "../queryLimits";
+
+export const watchReservation = ({ reservationId }, observer) =>
+  watchDocument(`reservations/${reservationId}`, observer);
+
+export const watchActiveReservations = ({ userId }, observer) =>
+  watchQuery(
+    buildQuery(
+      "reservations",
+      where("userId", "==", userId),
+      where("status", "in", ACTIVE_STATUSES),
+      orderBy("startAt"),
+      limitTo(MAX_LIST_LENGTH),
+    ),
+    observer,
+  );
+
+export const watchPastReservations = ({ userId, limit = PAGE_SIZE }, observer) =>
+  watchQuery(
+    buildQuery(
+      "reservations",
+      where("userId", "==", userId),
+      where("status", "in", PAST_STATUSES),
+      orderBy("startAt", "desc"),
+      limitTo(limit),
+    ),
+    observer,
+  );
+
+export const createReservation = (request) => callFunction("createReservation", request);
+export const cancelReservation = (request) => callFunction("cancelReservation", request);
+export const updateGuestCount = (request) => callFunction("updateGuestCount", request);
+export const changeArrivalTime = (request) => callFunction("changeArrivalTime", request);
+export const updatePreOrder = (request) => callFunction("updatePreOrder", request);

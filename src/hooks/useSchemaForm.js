@@ -1,0 +1,27 @@
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import * as v from "valibot";
+
+/**
+ * react-hook-form over a flat valibot `schema`. `handleSubmit` receives the schema's output, and
+ * each issue's message is translated as a key of `validation`.
+ */
+const useSchemaForm = (schema, defaultValues) => {
+  const { t } = useTranslation();
+
+  const validateValues = (values) => {
+    const { success, output, issues } = v.safeParse(schema, values, { abortPipeEarly: true });
+    if (success) {
+      return { values: output, errors: {} };
+    }
+    const errors = issues.map((issue) => [
+      v.getDotPath(issue),
+      { type: issue.type, message: t(`validation.${issue.message}`, { limit: issue.requirement }) },
+    ]);
+    return { values: {}, errors: Object.fromEntries(errors) };
+  };
+
+  return useForm({ defaultValues, resolver: validateValues });
+};
+
+export default useSchemaForm;

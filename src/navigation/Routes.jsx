@@ -1,0 +1,67 @@
+import { DarkTheme, NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useEffect, useLayoutEffect } from "react";
+import { useSelector, useStore } from "react-redux";
+import colors from "@assets/colors";
+import useAdapters from "@hooks/useAdapters";
+import i18n from "@i18n/i18n";
+import {
+  selectIsAdmin,
+  selectIsSignedIn,
+  selectLanguage,
+  selectMustChangePassword,
+  selectUserId,
+} from "@redux/selectors";
+import startSubscriptions from "@redux/subscriptions/startSubscriptions";
+import {
+  ADMIN_ROUTES,
+  MEMBER_ROUTES,
+  SIGNED_OUT_ROUTES,
+  TEMPORARY_PASSWORD_ROUTES,
+} from "./stackRoutes";
+
+const Stack = createNativeStackNavigator();
+
+const NAVIGATION_THEME = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, background: colors.background, card: colors.surface },
+};
+
+const selectRoutes = (state) => {
+  if (!selectIsSignedIn(state)) {
+    return SIGNED_OUT_ROUTES;
+  }
+  if (selectMustChangePassword(state)) {
+    return TEMPORARY_PASSWORD_ROUTES;
+  }
+  return selectIsAdmin(state) ? ADMIN_ROUTES : MEMBER_ROUTES;
+};
+
+const Routes = () => {
+  const store = useStore();
+  const { launchScreen } = useAdapters();
+  const routes = useSelector(selectRoutes);
+  const userId = useSelector(selectUserId);
+  const language = useSelector(selectLanguage);
+
+  useEffect(() => startSubscriptions(store), [store]);
+
+  useLayoutEffect(() => {
+    i18n.changeLanguage(language);
+  }, [language]);
+
+  return (
+    <NavigationContainer theme={NAVIGATION_THEME} onReady={() => launchScreen.hide()}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {/* The key closes the last user's screens when the user changes. */}
+        <Stack.Group navigationKey={userId ?? "signedOut"}>
+          {routes.map((route) => (
+            <Stack.Screen key={route.name} {...route} />
+          ))}
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+};
+
+export default Routes;

@@ -1,0 +1,77 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { createTransform } from "redux-persist";
+import * as v from "valibot";
+import { LANGUAGES } from "@khazri/domain/languages";
+import resourceDefinitions from "./resourceDefinitions";
+
+/** Raise it with a migration in `restoreCache` whenever a stored shape changes. */
+const CACHE_VERSION = 1;
+
+const documentSchema = v.looseObject({ id: v.string() });
+const cachedDocumentSchema = v.optional(v.object({ data: v.nullable(documentSchema) }));
+const cachedListSchema = v.optional(v.object({ data: v.array(documentSchema) }));
+
+/** The stored slices. A slice that fails its schema is dropped and the others are kept. */
+const SLICE_SCHEMAS = {
+  device: v.object({ language: v.nullable(v.picklist(LANGUAGES)), rememberMe: v.boolean() }),
+  session: v.object({
+    isSignedIn: v.boolean(),
+    userId: v.nullable(v.string()),
+    roleClaim: v.nullable(v.string()),
+    signedInAt: v.nullable(v.number()),
+    endReason: v.nullable(v.string()),
+  }),
+  resources: v.object({
+    venue: cachedDocumentSchema,
+    reservationSettings: v.optional(v.object({ data: v.looseObject({ openHour: v.number() }) })),
+    profile: cachedDocumentSchema,
+    profilePhoto: cachedDocumentSchema,
+    memberCards: cachedListSchema,
+    transactions: cachedListSchema,
+    announcements: cachedListSchema,
+    activeReservations: cachedListSchema,
+    pastReservations: cachedListSchema,
+  }),
+  booking: v.looseObject({}),
+  notifications: v.looseObject({}),
+};
+
+const pickCachedResources = (resources) =>
+  Object.fromEntries(
+    Object.entries(resources)
+      .filter(([key, { data }]) => resourceDefinitions[key]?.isCached && data !== undefined)
+      .map(([key, { data }]) => [key, { data }]),
+  );
+
+/** Returns what is stored of a slice. A session that is not remembered leaves nothing on disk. */
+const selectStoredSlice = (slice, sliceName, state) => {
+  if (sliceName === "device") {
+    return slice;
+  }
+  if (!state.device.rememberMe) {
+    return undefined;
+  }
+  return sliceName === "resources" ? pickCachedResources(slice) : slice;
+};
+
+const restoreCache = async (storedState) =>
+  Object.fromEntries(
+    Object.entries(SLICE_SCHEMAS)
+      .map(([sliceName, schema]) => [sliceName, v.safeParse(schema, storedState?.[sliceName])])
+      .filter(([, result]) => result.success)
+      .map(([sliceName, result]) => [sliceName, result.output]),
+  );
+
+/** The redux-persist configuration. */
+const offlineCache = {
+  key: "khazri",
+  version: CACHE_VERSION,
+  storage: AsyncStorage,
+  whitelist: Object.keys(SLICE_SCHEMAS),
+  transforms: [createTransform(selectStoredSlice)],
+  migrate: restoreCache,
+  // The default gives up after 5 s and then overwrites the cache with an empty state.
+  timeout: 0,
+};
+
+export default offlineCache;

@@ -1,0 +1,5 @@
+import { createSlice } from "@reduxjs/toolkit";
+
+const bookingSlice = createSlice({ name: "booking", initialState: {}, reducers: {} });
+
+export default bookingSlice.reducer;

@@ -1,0 +1,3 @@
+const AdminQueue = () => null;
+
+export default AdminQueue;

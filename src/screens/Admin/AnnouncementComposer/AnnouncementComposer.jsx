@@ -1,0 +1,3 @@
+const AnnouncementComposer = () => null;
+
+export default AnnouncementComposer;

@@ -1,0 +1,3 @@
+const Bill = () => null;
+
+export default Bill;

@@ -1,0 +1,3 @@
+const Club = () => null;
+
+export default Club;

@@ -1,0 +1,3 @@
+const ClubMenu = () => null;
+
+export default ClubMenu;

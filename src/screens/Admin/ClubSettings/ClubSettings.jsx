@@ -1,0 +1,3 @@
+const ClubSettings = () => null;
+
+export default ClubSettings;

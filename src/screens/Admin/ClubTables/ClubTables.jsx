@@ -1,0 +1,3 @@
+const ClubTables = () => null;
+
+export default ClubTables;

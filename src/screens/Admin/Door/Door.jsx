@@ -1,0 +1,3 @@
+const Door = () => null;
+
+export default Door;

@@ -1,0 +1,3 @@
+const MemberDetail = () => null;
+
+export default MemberDetail;

@@ -1,0 +1,3 @@
+const MemberForm = () => null;
+
+export default MemberForm;

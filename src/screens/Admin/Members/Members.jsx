@@ -1,0 +1,3 @@
+const Members = () => null;
+
+export default Members;

@@ -1,0 +1,3 @@
+const MenuItemForm = () => null;
+
+export default MenuItemForm;

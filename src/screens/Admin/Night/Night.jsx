@@ -1,0 +1,3 @@
+const Night = () => null;
+
+export default Night;

@@ -1,0 +1,3 @@
+const NightMap = () => null;
+
+export default NightMap;

@@ -1,0 +1,3 @@
+const NightSummary = () => null;
+
+export default NightSummary;

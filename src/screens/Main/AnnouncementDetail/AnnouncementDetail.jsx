@@ -1,0 +1,3 @@
+const AnnouncementDetail = () => null;
+
+export default AnnouncementDetail;

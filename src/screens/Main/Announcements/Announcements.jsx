@@ -1,0 +1,3 @@
+const Announcements = () => null;
+
+export default Announcements;

@@ -1,0 +1,3 @@
+const ClubMap = () => null;
+
+export default ClubMap;

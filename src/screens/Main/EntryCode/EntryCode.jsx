@@ -1,0 +1,3 @@
+const EntryCode = () => null;
+
+export default EntryCode;

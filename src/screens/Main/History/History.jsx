@@ -1,0 +1,3 @@
+const History = () => null;
+
+export default History;

@@ -1,0 +1,3 @@
+const PreOrder = () => null;
+
+export default PreOrder;

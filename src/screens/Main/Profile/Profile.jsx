@@ -1,0 +1,3 @@
+const Profile = () => null;
+
+export default Profile;

@@ -1,0 +1,3 @@
+const Queue = () => null;
+
+export default Queue;

@@ -1,0 +1,3 @@
+const ReservationDetail = () => null;
+
+export default ReservationDetail;

@@ -1,0 +1,3 @@
+const Reservations = () => null;
+
+export default Reservations;

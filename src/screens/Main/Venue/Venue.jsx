@@ -1,0 +1,3 @@
+const Venue = () => null;
+
+export default Venue;

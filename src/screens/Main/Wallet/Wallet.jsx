@@ -1,0 +1,3 @@
+const Wallet = () => null;
+
+export default Wallet;

@@ -1,0 +1,3 @@
+const Wizard = () => null;
+
+export default Wizard;
