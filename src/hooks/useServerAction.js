@@ -31,7 +31,10 @@ const useServerAction = (sendRequest) => {
       unresolvedAttempts.current = unresolvedAttempts.current.filter((item) => item !== attempt);
       setState({ isPending: true, error: null });
       try {
-        const response = await sendRequest({ ...request, clientRequestId: attempt.clientRequestId });
+        const response = await sendRequest({
+          ...request,
+          clientRequestId: attempt.clientRequestId,
+        });
         setState(IDLE_STATE);
         return { isSuccess: true, response };
       } catch (error) {

@@ -33,7 +33,12 @@ const GuestTabs = () => {
   return (
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       {tabs.map(({ name, screen, title, icon }) => (
-        <Tabs.Screen key={name} name={name} component={screen} options={{ title, tabBarIcon: createTabIcon(icon) }} />
+        <Tabs.Screen
+          key={name}
+          name={name}
+          component={screen}
+          options={{ title, tabBarIcon: createTabIcon(icon) }}
+        />
       ))}
     </Tabs.Navigator>
   );

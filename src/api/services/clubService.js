@@ -15,6 +15,8 @@ export const watchReservationSettings = (_params, { onData, onError }) =>
 export const watchMenuItems = (_params, observer) =>
   watchQuery(buildQuery("menuItems", orderBy("sortOrder"), limitTo(MAX_LIST_LENGTH)), observer);
 
-export const updateReservationSettings = (request) => callFunction("updateReservationSettings", request);
+export const updateReservationSettings = (request) =>
+  callFunction("updateReservationSettings", request);
 export const saveMenuItem = (request) => callFunction("saveMenuItem", request);
-export const setMenuItemAvailability = (request) => callFunction("setMenuItemAvailability", request);
+export const setMenuItemAvailability = (request) =>
+  callFunction("setMenuItemAvailability", request);

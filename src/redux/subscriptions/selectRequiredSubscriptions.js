@@ -9,7 +9,9 @@ const RESIDENT_REQUESTS = Object.entries(resourceDefinitions)
 /** Changes whenever the rules may answer differently, which restarts every private listener. */
 const selectCredentialId = (state) => {
   const { isSignedIn, userId, signedInAt, roleClaim } = state.session;
-  return isSignedIn ? [userId, signedInAt, roleClaim, selectMustChangePassword(state)].join() : null;
+  return isSignedIn
+    ? [userId, signedInAt, roleClaim, selectMustChangePassword(state)].join()
+    : null;
 };
 
 const selectCanPoll = (state) => state.connection.isForeground && !selectIsOffline(state);

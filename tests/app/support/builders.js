@@ -19,7 +19,13 @@ export const buildProfile = (overrides) => ({
 });
 
 export const buildManagerProfile = (overrides) =>
-  buildProfile({ id: "manager", username: "manager", displayName: "Nigar Əliyeva", role: "admin", ...overrides });
+  buildProfile({
+    id: "manager",
+    username: "manager",
+    displayName: "Nigar Əliyeva",
+    role: "admin",
+    ...overrides,
+  });
 
 export const buildVenue = (overrides) => ({
   id: "venue",

@@ -23,7 +23,10 @@ const LanguageLinks = () => {
           onPress={() => dispatch(chooseLanguage(language))}
           style={styles.link}
         >
-          <AppText variant="smallStrong" color={language === i18n.language ? "accent" : "textMuted"}>
+          <AppText
+            variant="smallStrong"
+            color={language === i18n.language ? "accent" : "textMuted"}
+          >
             {language.toUpperCase()}
           </AppText>
         </Touchable>
