@@ -64,5 +64,5 @@ const styles = StyleSheet.create({
   icon: { marginTop: 1 },
   texts: { flex: 1 },
   // The touch target is taller than its label; the margin takes back the excess.
-  action: { alignSelf: "flex-start", marginBottom: -spacing.sm },
+  action: { alignSelf: "flex-start", alignItems: "flex-start", marginBottom: -spacing.sm },
 });

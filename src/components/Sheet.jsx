@@ -12,6 +12,11 @@ import AppText from "./AppText";
 import IconButton from "./IconButton";
 import ToastHost from "./ToastHost";
 
+/** It takes touches but never the focus, which belongs to the sheet's own controls. */
+const Backdrop = ({ onPress }) => (
+  <View onStartShouldSetResponder={() => true} onResponderRelease={onPress} style={styles.backdrop} />
+);
+
 /**
  * A bottom sheet. The backdrop, the close button and Android's back button call `onClose`.
  *
@@ -47,14 +52,13 @@ const Sheet = ({
       animationOut={isMotionReduced ? "fadeOut" : "slideOutDown"}
       animationInTiming={motion.slide.duration}
       animationOutTiming={motion.slide.duration}
-      backdropColor={colors.black}
+      customBackdrop={<Backdrop onPress={requestClose} />}
       backdropOpacity={0.7}
       deviceHeight={frame.height}
       useNativeDriver
       useNativeDriverForBackdrop
       statusBarTranslucent
       navigationBarTranslucent
-      onBackdropPress={requestClose}
       onBackButtonPress={requestClose}
       onModalHide={onHidden}
       style={styles.modal}
@@ -107,6 +111,7 @@ export default Sheet;
 
 const styles = StyleSheet.create({
   modal: { margin: 0 },
+  backdrop: { flex: 1, backgroundColor: colors.black },
   container: { flex: 1, justifyContent: "flex-end" },
   sheet: {
     flexShrink: 1,

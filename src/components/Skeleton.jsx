@@ -32,5 +32,5 @@ const Skeleton = ({ width = "100%", height = 16, radius = radii.small, style }) 
 export default Skeleton;
 
 const styles = StyleSheet.create({
-  block: { backgroundColor: colors.surfaceRaised },
+  block: { backgroundColor: colors.border },
 });

@@ -10,7 +10,8 @@ const TabHeader = ({ title, eyebrow, subtitle, right }) => (
           {eyebrow}
         </AppText>
       )}
-      <AppText role="heading" variant="title" numberOfLines={2}>
+      {/* A single word shrinks to fit instead of breaking across lines. */}
+<AppText role="heading" variant="title" numberOfLines={title?.includes(" ") ? 2 : 1} adjustsFontSizeToFit>
         {title}
       </AppText>
       {Boolean(subtitle) && (

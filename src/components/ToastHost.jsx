@@ -52,7 +52,7 @@ const ToastHost = () => {
   return (
     <Toast
       config={toastConfig}
-      topOffset={top + spacing.sm}
+      topOffset={top + spacing.xs}
       visibilityTime={VISIBILITY_MS}
       onShow={() => {
         isShowingRef.current = true;
