@@ -3,7 +3,9 @@ import MonthCalendar from "./MonthCalendar";
 
 const renderCalendar = (props) => {
   const onSelect = jest.fn();
-  render(<MonthCalendar minDate="2027-01-11" maxDate="2027-02-10" onSelect={onSelect} {...props} />);
+  render(
+    <MonthCalendar minDate="2027-01-11" maxDate="2027-02-10" onSelect={onSelect} {...props} />,
+  );
   return onSelect;
 };
 

@@ -1,7 +1,10 @@
 import { render, screen, userEvent } from "@testing-library/react-native";
 import SegmentedControl from "./SegmentedControl";
 
-const OPTIONS = [{ value: "active", label: "Active" }, { value: "past", label: "Past" }];
+const OPTIONS = [
+  { value: "active", label: "Active" },
+  { value: "past", label: "Past" },
+];
 
 test("marks only the current option as selected", () => {
   render(<SegmentedControl options={OPTIONS} value="past" onChange={jest.fn()} />);

@@ -14,7 +14,11 @@ import ToastHost from "./ToastHost";
 
 /** It takes touches but never the focus, which belongs to the sheet's own controls. */
 const Backdrop = ({ onPress }) => (
-  <View onStartShouldSetResponder={() => true} onResponderRelease={onPress} style={styles.backdrop} />
+  <View
+    onStartShouldSetResponder={() => true}
+    onResponderRelease={onPress}
+    style={styles.backdrop}
+  />
 );
 
 /**

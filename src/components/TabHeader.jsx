@@ -11,7 +11,12 @@ const TabHeader = ({ title, eyebrow, subtitle, right }) => (
         </AppText>
       )}
       {/* A single word shrinks to fit instead of breaking across lines. */}
-<AppText role="heading" variant="title" numberOfLines={title?.includes(" ") ? 2 : 1} adjustsFontSizeToFit>
+      <AppText
+        role="heading"
+        variant="title"
+        numberOfLines={title?.includes(" ") ? 2 : 1}
+        adjustsFontSizeToFit
+      >
         {title}
       </AppText>
       {Boolean(subtitle) && (

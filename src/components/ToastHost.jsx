@@ -11,14 +11,14 @@ import { getToneIcon } from "./toneIcons";
 
 const VISIBILITY_MS = 4000;
 
-const ToastCard = ({ title, message, tone, onPress, onDismiss }) => {
+const ToastCard = ({ title, message, tone = "neutral", isVisible, onPress, onDismiss }) => {
   const handlePress = () => {
     onDismiss();
     onPress?.();
   };
 
   return (
-    <View style={styles.frame}>
+    <View aria-hidden={!isVisible} style={styles.frame}>
       <Pressable role="alert" onPress={handlePress} style={styles.card}>
         <Icon icon={getToneIcon(tone)} color={getToneToken(tone)} />
         <View style={styles.texts}>
@@ -31,7 +31,9 @@ const ToastCard = ({ title, message, tone, onPress, onDismiss }) => {
 };
 
 const toastConfig = {
-  message: ({ props, hide }) => <ToastCard {...props} onDismiss={hide} />,
+  message: ({ props, isVisible, hide }) => (
+    <ToastCard {...props} isVisible={isVisible} onDismiss={hide} />
+  ),
 };
 
 /** Draws what presentToast sends. The host that mounted last receives it. */
@@ -52,6 +54,7 @@ const ToastHost = () => {
   return (
     <Toast
       config={toastConfig}
+      type="message"
       topOffset={top + spacing.xs}
       visibilityTime={VISIBILITY_MS}
       onShow={() => {
