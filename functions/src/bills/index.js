@@ -1,1 +1,3 @@
-export {};
+export { adjustBill } from "./adjustBill.js";
+export { completeBill } from "./completeBill.js";
+export { addBillLine, addMinimumSpendShortfall, removeBillLine } from "./editBillLines.js";

@@ -6,7 +6,7 @@ export const cardRefusals = defineRefusals({
   memberNotFound: ({ userId }) => ({
     status: "not-found",
     message: `User ${userId} does not exist.`,
-    detail: { az: "Üzv tapılmadı.", en: "Member not found.", ru: "Участник не найден." },
+    detail: { az: "Üzv tapılmadı.", en: "Member not found.", ru: "Член клуба не найден." },
   }),
   cardNotFound: ({ memberCardId }) => ({
     status: "not-found",
@@ -28,7 +28,7 @@ export const cardRefusals = defineRefusals({
     detail: {
       az: `Bir üzvün ən çox ${maxCardCount} kartı ola bilər.`,
       en: `A member can have at most ${maxCardCount} cards.`,
-      ru: `У участника может быть не больше ${maxCardCount} карт.`,
+      ru: `У члена клуба может быть не больше ${maxCardCount} карт.`,
     },
   }),
   cardBlocked: ({ id, cardNumber }) => ({

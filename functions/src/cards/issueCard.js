@@ -1,4 +1,3 @@
-import { randomInt } from "node:crypto";
 import { CARD_GRADIENT_NAMES } from "@khazri/domain/cards";
 import { idSchema } from "@khazri/domain/fieldSchemas";
 import { cardNumberSchema } from "@khazri/domain/memberSchemas";
@@ -6,6 +5,7 @@ import { createSearchTokens } from "@khazri/domain/search";
 import * as v from "valibot";
 import { commitOnce } from "../core/commitOnce.js";
 import { writeIfUnchanged } from "../core/conflicts.js";
+import { generateDigits } from "../core/generateDigits.js";
 import { addCardAuditEvent, addMemberCard, isCardNumberTaken } from "./cardDocuments.js";
 import { cardRefusals } from "./cardRefusals.js";
 
@@ -14,9 +14,7 @@ const CARD_NUMBER_PREFIX = "9940";
 const RANDOM_DIGIT_COUNT = 12;
 
 /** A duplicate fails the commit, and the next attempt generates another number. */
-const generateCardNumber = () =>
-  CARD_NUMBER_PREFIX +
-  String(randomInt(10 ** RANDOM_DIGIT_COUNT)).padStart(RANDOM_DIGIT_COUNT, "0");
+const generateCardNumber = () => CARD_NUMBER_PREFIX + generateDigits(RANDOM_DIGIT_COUNT);
 
 const readCardNumbers = async (database, userId) => {
   const cards = await database.collection("memberCards").where("userId", "==", userId).get();

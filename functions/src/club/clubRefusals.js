@@ -10,11 +10,6 @@ export const clubRefusals = defineRefusals({
       ru: "Новый день начинается в 12:00, поэтому клуб должен закрываться не позже 12:00.",
     },
   }),
-  tableNotFound: ({ tableId }) => ({
-    status: "not-found",
-    message: `Table ${tableId} does not exist.`,
-    detail: { az: "Masa tapılmadı.", en: "Table not found.", ru: "Стол не найден." },
-  }),
   menuItemNotFound: ({ menuItemId }) => ({
     status: "not-found",
     message: `Menu item ${menuItemId} does not exist.`,

@@ -3,6 +3,7 @@ import { reservationSettingsFieldsSchema } from "@khazri/domain/clubSchemas";
 import { applySettingsDefaults } from "@khazri/domain/settings";
 import * as v from "valibot";
 import { retryOnConflict } from "../core/conflicts.js";
+import { getSettingsReference } from "../core/documents.js";
 import { clubRefusals } from "./clubRefusals.js";
 import { commitChangedFields } from "./commitChangedFields.js";
 
@@ -13,7 +14,7 @@ export const updateReservationSettings = {
     retryOnConflict(async () => {
       const { database } = context;
       const [settingsSnapshot, venueSnapshot] = await database.getAll(
-        database.doc("settings/reservation"),
+        getSettingsReference(database),
         database.doc("settings/venue"),
       );
       const settings = applySettingsDefaults({ ...settingsSnapshot.data(), ...fields });

@@ -2,7 +2,7 @@ import { tableSchema } from "@khazri/domain/clubSchemas";
 import { idSchema } from "@khazri/domain/fieldSchemas";
 import * as v from "valibot";
 import { retryOnConflict } from "../core/conflicts.js";
-import { clubRefusals } from "./clubRefusals.js";
+import { getTableReference, parseTable } from "../reservations/tables.js";
 import { commitChangedFields } from "./commitChangedFields.js";
 
 export const updateTable = {
@@ -10,14 +10,12 @@ export const updateTable = {
   schema: v.object({ tableId: idSchema, ...tableSchema.entries }),
   handler: ({ tableId, ...fields }, context) =>
     retryOnConflict(async () => {
-      const snapshot = await context.database.doc(`tables/${tableId}`).get();
-      if (!snapshot.exists) {
-        throw clubRefusals.tableNotFound({ tableId });
-      }
+      const snapshot = await getTableReference(context.database, tableId).get();
+      const table = parseTable(snapshot);
       await commitChangedFields(context, snapshot, {
         fields,
         metadata: { updatedAt: new Date(context.now) },
-        subjectLabel: snapshot.get("label"),
+        subjectLabel: table.label,
       });
     }),
 };

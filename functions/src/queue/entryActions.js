@@ -3,7 +3,8 @@ import { idSchema } from "@khazri/domain/fieldSchemas";
 import { getQueueEntryState } from "@khazri/domain/queueRules";
 import * as v from "valibot";
 import { retryOnConflict } from "../core/conflicts.js";
-import { parseSnapshot } from "../core/documents.js";
+import { deriveId, parseSnapshot } from "../core/documents.js";
+import { addWalkInReservation } from "../reservations/seatWalkIn.js";
 import { addQueueAuditEvent, addStateChange } from "./queueDocuments.js";
 import { queueRefusals } from "./queueRefusals.js";
 
@@ -25,7 +26,8 @@ const assertEntryInQueue = (entry, now) => {
   }
 };
 
-const commitStateChange = async (batch, context, snapshot, fields) => {
+const commitStateChange = async (context, snapshot, fields) => {
+  const batch = context.database.batch();
   addStateChange(batch, context.database, snapshot, fields);
   addQueueAuditEvent(batch, context, parseSnapshot(snapshot));
   await batch.commit();
@@ -42,8 +44,41 @@ export const callQueueEntry = {
         return;
       }
       assertEntryInQueue(entry, now);
-      const fields = { state: "called", calledAt: new Date(now) };
-      await commitStateChange(database.batch(), context, snapshot, fields);
+      await commitStateChange(context, snapshot, { state: "called", calledAt: new Date(now) });
+    }),
+};
+
+/** Concurrent copies of a request read the same entry version, so they derive the same id. */
+const addEntryReservation = async (batch, context, entrySnapshot, tableId) => {
+  const { userId, guestName, guestPhone, guestCount } = entrySnapshot.data();
+  const reservationId = deriveId(entrySnapshot.id, entrySnapshot.updateTime.valueOf());
+  const walkIn = { reservationId, tableId, userId, guestName, guestPhone, guests: guestCount };
+  await addWalkInReservation(context.database, batch, context, walkIn);
+  return reservationId;
+};
+
+export const admitQueueEntry = {
+  access: "admin",
+  schema: v.object({ queueEntryId: idSchema, tableId: v.nullish(idSchema, null) }),
+  handler: ({ queueEntryId, tableId }, context) =>
+    retryOnConflict(async () => {
+      const { database, now } = context;
+      const { snapshot, entry } = await readEntry(database, queueEntryId);
+      if (entry.state === "admitted" && entry.tableId === tableId) {
+        return { reservationId: entry.reservationId };
+      }
+      assertEntryInQueue(entry, now);
+
+      const batch = database.batch();
+      const reservationId =
+        tableId && (await addEntryReservation(batch, context, snapshot, tableId));
+      addStateChange(batch, database, snapshot, { state: "admitted", tableId, reservationId });
+      // A reservation comes with its own audit event.
+      if (!reservationId) {
+        addQueueAuditEvent(batch, context, entry);
+      }
+      await batch.commit();
+      return { reservationId };
     }),
 };
 
@@ -58,6 +93,6 @@ export const removeQueueEntry = {
         return;
       }
       assertEntryInQueue(entry, now);
-      await commitStateChange(database.batch(), context, snapshot, { state: "left" });
+      await commitStateChange(context, snapshot, { state: "left" });
     }),
 };

@@ -1,3 +1,3 @@
-export { callQueueEntry, removeQueueEntry } from "./entryActions.js";
+export { admitQueueEntry, callQueueEntry, removeQueueEntry } from "./entryActions.js";
 export { addQueueWalkIn, joinQueue } from "./joinQueue.js";
 export { leaveQueue } from "./leaveQueue.js";
