@@ -1,0 +1,34 @@
+import { guest } from "../support/clubFixture.js";
+import { getErrorCode, setUpTestServer } from "../support/createTestServer.js";
+
+const server = setUpTestServer();
+
+const buildJpeg = (byteCount) => Buffer.concat([Buffer.from("ffd8ffe0", "hex")], byteCount);
+
+const setPhoto = (bytes) =>
+  server.call("setProfilePhoto", guest, { photoBase64: bytes.toString("base64") });
+
+test("stores the photo as a data URI", async () => {
+  await setPhoto(buildJpeg(6));
+
+  expect((await server.readDocument("userPhotos/leyla")).photoUrl).toBe(
+    "data:image/jpeg;base64,/9j/4AAA",
+  );
+});
+
+test.each([
+  ["200 KiB", buildJpeg(204_800), "accepted"],
+  ["one byte more", buildJpeg(204_801), "photoTooLarge"],
+  ["a PNG", Buffer.from("89504e470d0a1a0a", "hex"), "photoNotJpeg"],
+  ["no bytes", Buffer.alloc(0), "photoNotJpeg"],
+])("checks a photo of %s", async (_case, bytes, expectedOutcome) => {
+  expect(await getErrorCode(setPhoto(bytes))).toBe(expectedOutcome);
+});
+
+test("removes the photo", async () => {
+  await setPhoto(buildJpeg(6));
+
+  await server.call("removeProfilePhoto", guest);
+
+  expect(await server.readDocument("userPhotos/leyla")).toBeNull();
+});
