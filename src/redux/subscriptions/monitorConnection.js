@@ -11,7 +11,6 @@ import {
   connectionEstablished,
   connectionLost,
   foregroundChanged,
-  reconnectRequested,
 } from "../slices/connectionSlice";
 import observeStore from "./observeStore";
 
