@@ -1,3 +1,4 @@
+import { isUtf8 } from "node:buffer";
 import * as v from "valibot";
 import { OperatorError } from "../support/operatorError.js";
 import { clubFileSchema } from "./clubFileSchema.js";
@@ -7,11 +8,24 @@ import { findConsistencyProblems } from "./findConsistencyProblems.js";
 const createInvalidFileError = (problems) =>
   new OperatorError("The club file is invalid. Nothing was written.", problems);
 
+/** V8 reports a character offset, or quotes several lines of the text. */
+const describeSyntaxError = (error, text) =>
+  error.message
+    .replace(
+      /position (\d+).*/,
+      (_, offset) => `line ${text.slice(0, Number(offset)).split("\n").length}`,
+    )
+    .replace(/\s+/g, " ");
+
 const parseJson = (bytes) => {
+  if (!isUtf8(bytes)) {
+    throw createInvalidFileError(["It is not encoded in UTF-8."]);
+  }
+  const text = new TextDecoder().decode(bytes);
   try {
-    return JSON.parse(new TextDecoder("utf-8", { fatal: true }).decode(bytes));
+    return JSON.parse(text);
   } catch (error) {
-    throw createInvalidFileError([`It must be JSON in UTF-8: ${error.message}`]);
+    throw createInvalidFileError([`It is not JSON: ${describeSyntaxError(error, text)}`]);
   }
 };
 

@@ -132,12 +132,18 @@ describe("encoding", () => {
     expect(parseClubFile(bytes).venue.name).toBe("Xəzri");
   });
 
-  test.each([
-    ["text that is not UTF-8", Buffer.from('{"venue":"Neft\xE7i"}', "latin1")],
-    ["a trailing comma", Buffer.from('{"venue":{},}')],
-    ["an empty file", Buffer.alloc(0)],
-  ])("refuses %s", (_description, bytes) => {
-    expect(getProblems(bytes)).toEqual([expect.stringContaining("It must be JSON in UTF-8")]);
+  test("refuses text that is not UTF-8", () => {
+    const bytes = Buffer.from('{"venue":"Neftçi"}', "latin1");
+    expect(getProblems(bytes)).toEqual(["It is not encoded in UTF-8."]);
+  });
+
+  test("names the line of a trailing comma", () => {
+    const bytes = Buffer.from('{\n"venue": {},\n}');
+    expect(getProblems(bytes)).toEqual([expect.stringMatching(/^It is not JSON: .* at line 3$/)]);
+  });
+
+  test("refuses an empty file", () => {
+    expect(getProblems(Buffer.alloc(0))).toEqual(["It is not JSON: Unexpected end of JSON input"]);
   });
 
   test("refuses a top level that is not an object", () => {

@@ -73,12 +73,12 @@ const buildBillFields = ({ items = {}, discount, serviceChargeCancelled }) => {
   };
 };
 
-const buildPaymentFields = ({ status, total, payment }, cards) => {
+const buildPaymentFields = ({ total, payment }, cards) => {
   const card = cards.find(({ id }) => id === payment?.cardId);
   const cardAmount = card ? (payment.amount ?? total) : 0;
   return {
     cardAmount,
-    tillAmount: status === "billCompleted" ? total - cardAmount : 0,
+    tillAmount: total - cardAmount,
     paidCardId: card?.id ?? null,
     paidCardLastDigits: card ? getCardLastDigits(card.cardNumber) : null,
   };
@@ -98,6 +98,7 @@ export const buildReservation = (options, { user, cards, now }) => {
   const table = getClubDocument("tables", fields.tableId);
   const primaryCard = cards.find(({ isPrimary }) => isPrimary);
   const bill = buildBillFields({ items, discount, serviceChargeCancelled });
+  const isPaid = status === "billCompleted";
   const codes = deriveCodes(id);
   return {
     userId: user?.id ?? null,
@@ -112,11 +113,11 @@ export const buildReservation = (options, { user, cards, now }) => {
     createdBy: user?.id ?? "door",
     clientRequestId: id,
     ...codes,
-    barcode: status === "billCompleted" ? codes.barcode : null,
+    barcode: isPaid ? codes.barcode : null,
     ...buildTableFields(table),
     ...buildTimeFields(fields, now),
     ...bill,
-    ...buildPaymentFields({ status, total: bill.total, payment }, cards),
+    ...(isPaid && buildPaymentFields({ total: bill.total, payment }, cards)),
     ...fields,
   };
 };
