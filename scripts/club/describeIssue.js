@@ -30,7 +30,7 @@ export const formatLocation = (path) =>
     .slice(1);
 
 const describeCause = (issue, key) => {
-  // A size limit on money is in qəpik, while the file is in manat.
+  // A limit on money is in qəpik, while the file is in manat.
   if (MONEY_KEYS.includes(key) && issue.message === "tooLarge") {
     return `must be at most ${issue.requirement / 100}`;
   }

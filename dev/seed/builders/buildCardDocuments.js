@@ -45,7 +45,7 @@ export const buildPaymentEntry = (reservation, refundedAmount = 0) => ({
   amount: reservation.cardAmount,
   at: reservation.completedAt,
   reservationId: reservation.id,
-  description: `${reservation.hall.name} · ${reservation.tableLabel}`,
+  description: reservation.tableLabel,
   refundedAmount,
   createdBy: "door",
 });

@@ -41,8 +41,12 @@ const buildOccupancyDocuments = ({ id, userId, status, businessDate, tableId }) 
     : [availability];
 };
 
+const buildBarcodeDocuments = ({ id, barcode }) =>
+  barcode ? [toDocument("barcodes", { id: barcode, reservationId: id })] : [];
+
 /** Returns the reservation's document and those that the server keeps in step with it. */
 export const buildReservationDocuments = (reservation) => [
   toDocument("reservations", reservation),
   ...buildOccupancyDocuments(reservation),
+  ...buildBarcodeDocuments(reservation),
 ];

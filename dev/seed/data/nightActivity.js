@@ -66,7 +66,7 @@ export const listAuditEvents = (now, reservations) => {
       .flatMap(listVisitEvents),
     buildAuditEvent("manager", "adjustBill", discounted.completedAt - MINUTE_MS, {
       ...describeReservation(discounted),
-      amount: discounted.discount,
+      amount: discounted.discount + discounted.serviceCharge,
     }),
     buildAuditEvent("manager", "topUpCard", getNightTime(now, -3, "22:15"), {
       subjectId: CARD_IDS.leylaBlue,
