@@ -59,9 +59,10 @@ export const reservationRefusals = defineRefusals({
       ru: "Этого стола больше нет на схеме. Выберите другой.",
     },
   }),
-  tableTaken: ({ tableLabel }) => ({
+  tableTaken: ({ tableLabel, reservationId = null }) => ({
     status: "already-exists",
     message: `Table ${tableLabel} has an active reservation on that business date.`,
+    data: { reservationId },
     detail: {
       az: `${tableLabel} masası həmin gecəyə artıq rezerv edilib. Başqa masa seçin.`,
       en: `Table ${tableLabel} is already booked for that night. Please choose another table.`,

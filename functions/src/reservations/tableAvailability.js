@@ -55,7 +55,7 @@ export const occupyTable = (writer, snapshot, reservation) =>
  */
 export const reoccupyTable = (writer, snapshot, reservation) => {
   if (snapshot.get("status") === "reserved" && snapshot.get("reservationId") !== reservation.id) {
-    throw reservationRefusals.tableTaken(reservation);
+    throw reservationRefusals.tableTaken({ ...reservation, reservationId: reservation.id });
   }
   occupyTable(writer, snapshot, reservation);
 };

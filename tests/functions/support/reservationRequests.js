@@ -1,0 +1,105 @@
+import { randomUUID } from "node:crypto";
+import {
+  buildUser,
+  doorHost,
+  guest,
+  manager,
+  parseBakuTime,
+  toIsoTime,
+  writeDocuments,
+} from "./clubFixture.js";
+import { getErrorCode } from "./createTestServer.js";
+
+export const SATURDAY = "2027-01-16";
+export const T12_AVAILABILITY_PATH = "tableAvailability/2027-01-16_T12";
+
+/** Returns call options with the clock at `bakuTimeText`, plus `offsetMs`. */
+export const atTime = (bakuTimeText, offsetMs = 0) => ({
+  now: parseBakuTime(bakuTimeText) + offsetMs,
+});
+
+/** T12 for four on Saturday at 23:00, with no pre-order. */
+const buildBookingRequest = (overrides) => ({
+  clientRequestId: randomUUID(),
+  tableId: "T12",
+  startAt: toIsoTime("2027-01-16 23:00"),
+  guests: 4,
+  orderLines: [],
+  ...overrides,
+});
+
+/** Resolves with how many of `requests` ended in each error code, or were "accepted". */
+export const countOutcomes = async (requests) => {
+  const counts = {};
+  for (const outcome of await Promise.all(requests.map(getErrorCode))) {
+    counts[outcome] = (counts[outcome] ?? 0) + 1;
+  }
+  return counts;
+};
+
+/** Resolves with the HttpsError that `request` rejects with. */
+export const getRefusal = (request) =>
+  request.then(
+    () => Promise.reject(new Error("The request was accepted; expected a refusal.")),
+    (error) => error,
+  );
+
+/** Shorthands over `server` for the calls that reservation tests repeat. */
+export const createReservationRequests = (server) => {
+  const bookTable = async (caller = guest, overrides = {}, options = {}) => {
+    const request = buildBookingRequest(overrides);
+    return (await server.call("createReservation", caller, request, options)).reservationId;
+  };
+
+  const bookConfirmedTable = async (caller, overrides) => {
+    const reservationId = await bookTable(caller, overrides);
+    await server.call("confirmReservation", manager, { reservationId });
+    return reservationId;
+  };
+
+  const checkIn = (fields, options = atTime("2027-01-16 23:05"), caller = doorHost) =>
+    server.call(
+      "checkInReservation",
+      caller,
+      { clientRequestId: randomUUID(), ...fields },
+      options,
+    );
+
+  return {
+    bookTable,
+    bookConfirmedTable,
+    checkIn,
+
+    bookSeatedTable: async (caller, overrides) => {
+      const reservationId = await bookConfirmedTable(caller, overrides);
+      await checkIn({ reservationId });
+      return reservationId;
+    },
+
+    cancelReservation: (caller, reservationId, options) =>
+      server.call("cancelReservation", caller, { reservationId }, options),
+
+    holdTable: (caller, tableId, options) =>
+      server.call("holdTable", caller, { tableId, businessDate: SATURDAY }, options),
+
+    setTableBlocked: (tableId, isBlocked, options) =>
+      server.call(
+        "setTableBlocked",
+        doorHost,
+        { tableId, businessDate: SATURDAY, isBlocked },
+        options,
+      ),
+
+    readReservation: (reservationId) => server.readDocument(`reservations/${reservationId}`),
+
+    updateDocument: (path, fields) => server.database.doc(path).update(fields),
+
+    updateSettings: (fields) => server.database.doc("settings/reservation").update(fields),
+
+    createGuests: async (guestCount) => {
+      const users = Array.from({ length: guestCount }, (_, index) => buildUser(`guest${index}`));
+      await writeDocuments(server.database, { users });
+      return users;
+    },
+  };
+};
