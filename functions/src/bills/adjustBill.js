@@ -1,6 +1,6 @@
 import { amountSchema, idSchema } from "@khazri/domain/fieldSchemas";
 import * as v from "valibot";
-import { retryOnConflict, writeIfUnchanged } from "../core/conflicts.js";
+import { runConditionalBatch, writeIfUnchanged } from "../core/conflicts.js";
 import { addBillAuditEvent, readOpenBill, rebuildBill } from "./openBill.js";
 
 export const adjustBill = {
@@ -11,7 +11,7 @@ export const adjustBill = {
     serviceChargeCancelled: v.nullish(v.boolean()),
   }),
   handler: (input, context) =>
-    retryOnConflict(async () => {
+    runConditionalBatch(context, async (_reader, batch) => {
       const { reservation, snapshot } = await readOpenBill(context, input.reservationId);
       const bill = rebuildBill(reservation, {
         discount: input.discount ?? reservation.discount,
@@ -24,10 +24,8 @@ export const adjustBill = {
         return;
       }
 
-      const batch = context.database.batch();
       writeIfUnchanged(batch, snapshot, bill);
       const waivedAmount = bill.subtotal + bill.serviceCharge - bill.total;
       addBillAuditEvent(batch, context, reservation, { amount: waivedAmount });
-      await batch.commit();
     }),
 };

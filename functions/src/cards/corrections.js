@@ -2,7 +2,7 @@ import { idSchema, positiveAmountSchema } from "@khazri/domain/fieldSchemas";
 import { getRefundableAmount } from "@khazri/domain/ledger";
 import * as v from "valibot";
 import { commitOnce } from "../core/commitOnce.js";
-import { retryOnConflict, writeIfUnchanged } from "../core/conflicts.js";
+import { runConditionalBatch, writeIfUnchanged } from "../core/conflicts.js";
 import { deriveId, parseSnapshot, readDocument } from "../core/documents.js";
 import { addCardAuditEvent, readCardSnapshot } from "./cardDocuments.js";
 import { cardRefusals } from "./cardRefusals.js";
@@ -23,7 +23,7 @@ export const reverseTopUp = {
   access: "manager",
   schema: v.object({ transactionId: idSchema }),
   handler: ({ transactionId }, context) =>
-    retryOnConflict(async () => {
+    runConditionalBatch(context, async (_reader, batch) => {
       const { database } = context;
       const snapshots = await readCorrectionSnapshots(database, transactionId);
       const topUp = parseSnapshot(snapshots.sourceSnapshot);
@@ -35,7 +35,6 @@ export const reverseTopUp = {
         return { transactionId: reversalId };
       }
 
-      const batch = database.batch();
       addLedgerEntry(batch, context, snapshots.cardSnapshot, {
         id: reversalId,
         type: "topupReversal",
@@ -44,7 +43,6 @@ export const reverseTopUp = {
       });
       writeIfUnchanged(batch, snapshots.sourceSnapshot, { isReversed: true });
       await addCardAuditEvent(batch, context, parseSnapshot(snapshots.cardSnapshot), topUp.amount);
-      await batch.commit();
       return { transactionId: reversalId };
     }),
 };

@@ -1,6 +1,6 @@
 import { idSchema } from "@khazri/domain/fieldSchemas";
 import * as v from "valibot";
-import { retryOnConflict, writeIfUnchanged } from "../core/conflicts.js";
+import { runConditionalBatch, writeIfUnchanged } from "../core/conflicts.js";
 import { parseSnapshot } from "../core/documents.js";
 import { addCardAuditEvent, readCardSnapshot } from "./cardDocuments.js";
 
@@ -8,15 +8,13 @@ export const setCardBlocked = {
   access: "admin",
   schema: v.object({ memberCardId: idSchema, blocked: v.boolean() }),
   handler: ({ memberCardId, blocked }, context) =>
-    retryOnConflict(async () => {
+    runConditionalBatch(context, async (_reader, batch) => {
       const cardSnapshot = await readCardSnapshot(context.database, memberCardId);
       const card = parseSnapshot(cardSnapshot);
       if (Boolean(card.blocked) === blocked) {
         return;
       }
-      const batch = context.database.batch();
       writeIfUnchanged(batch, cardSnapshot, { blocked });
       await addCardAuditEvent(batch, context, card);
-      await batch.commit();
     }),
 };

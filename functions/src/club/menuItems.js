@@ -3,18 +3,18 @@ import { idSchema } from "@khazri/domain/fieldSchemas";
 import * as v from "valibot";
 import { addAuditEvent } from "../core/audit.js";
 import { commitOnce } from "../core/commitOnce.js";
-import { retryOnConflict } from "../core/conflicts.js";
+import { runConditionalBatch } from "../core/conflicts.js";
 import { clubRefusals } from "./clubRefusals.js";
-import { commitChangedFields } from "./commitChangedFields.js";
+import { addChangedFields } from "./addChangedFields.js";
 
 const updateMenuItem = (context, menuItemId, fields) =>
-  retryOnConflict(async () => {
+  runConditionalBatch(context, async (_reader, batch) => {
     const snapshot = await context.database.doc(`menuItems/${menuItemId}`).get();
     if (!snapshot.exists) {
       throw clubRefusals.menuItemNotFound({ menuItemId });
     }
     const subjectLabel = fields.name ?? snapshot.get("name");
-    await commitChangedFields(context, snapshot, { fields, subjectLabel });
+    addChangedFields(batch, context, snapshot, { fields, subjectLabel });
   });
 
 const addMenuItem = async (batch, context, fields) => {

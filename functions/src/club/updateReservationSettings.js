@@ -2,16 +2,16 @@ import { areOpeningHoursValid } from "@khazri/domain/bookingRules";
 import { reservationSettingsFieldsSchema } from "@khazri/domain/clubSchemas";
 import { applySettingsDefaults } from "@khazri/domain/settings";
 import * as v from "valibot";
-import { retryOnConflict } from "../core/conflicts.js";
+import { runConditionalBatch } from "../core/conflicts.js";
 import { getSettingsReference } from "../core/documents.js";
 import { clubRefusals } from "./clubRefusals.js";
-import { commitChangedFields } from "./commitChangedFields.js";
+import { addChangedFields } from "./addChangedFields.js";
 
 export const updateReservationSettings = {
   access: "manager",
   schema: v.partial(reservationSettingsFieldsSchema),
   handler: (fields, context) =>
-    retryOnConflict(async () => {
+    runConditionalBatch(context, async (_reader, batch) => {
       const { database } = context;
       const [settingsSnapshot, venueSnapshot] = await database.getAll(
         getSettingsReference(database),
@@ -22,6 +22,6 @@ export const updateReservationSettings = {
         throw clubRefusals.invalidOpeningHours(settings);
       }
       const subjectLabel = venueSnapshot.get("name") ?? "";
-      await commitChangedFields(context, settingsSnapshot, { fields, subjectLabel });
+      addChangedFields(batch, context, settingsSnapshot, { fields, subjectLabel });
     }),
 };

@@ -1,18 +1,18 @@
 import { tableSchema } from "@khazri/domain/clubSchemas";
 import { idSchema } from "@khazri/domain/fieldSchemas";
 import * as v from "valibot";
-import { retryOnConflict } from "../core/conflicts.js";
+import { runConditionalBatch } from "../core/conflicts.js";
 import { getTableReference, parseTable } from "../reservations/tables.js";
-import { commitChangedFields } from "./commitChangedFields.js";
+import { addChangedFields } from "./addChangedFields.js";
 
 export const updateTable = {
   access: "manager",
   schema: v.object({ tableId: idSchema, ...tableSchema.entries }),
   handler: ({ tableId, ...fields }, context) =>
-    retryOnConflict(async () => {
+    runConditionalBatch(context, async (_reader, batch) => {
       const snapshot = await getTableReference(context.database, tableId).get();
       const table = parseTable(snapshot);
-      await commitChangedFields(context, snapshot, {
+      addChangedFields(batch, context, snapshot, {
         fields,
         metadata: { updatedAt: new Date(context.now) },
         subjectLabel: table.label,

@@ -2,7 +2,7 @@ import { getBusinessDate } from "@khazri/domain/businessDate";
 import { idSchema } from "@khazri/domain/fieldSchemas";
 import { getQueueEntryState } from "@khazri/domain/queueRules";
 import * as v from "valibot";
-import { retryOnConflict } from "../core/conflicts.js";
+import { runConditionalBatch } from "../core/conflicts.js";
 import { deriveId, parseSnapshot } from "../core/documents.js";
 import { addWalkInReservation } from "../reservations/seatWalkIn.js";
 import { addQueueAuditEvent, addStateChange } from "./queueDocuments.js";
@@ -26,25 +26,23 @@ const assertEntryInQueue = (entry, now) => {
   }
 };
 
-const commitStateChange = async (context, snapshot, fields) => {
-  const batch = context.database.batch();
+const addAuditedStateChange = (batch, context, snapshot, fields) => {
   addStateChange(batch, context.database, snapshot, fields);
   addQueueAuditEvent(batch, context, parseSnapshot(snapshot));
-  await batch.commit();
 };
 
 export const callQueueEntry = {
   access: "admin",
   schema: v.object({ queueEntryId: idSchema }),
   handler: ({ queueEntryId }, context) =>
-    retryOnConflict(async () => {
+    runConditionalBatch(context, async (_reader, batch) => {
       const { database, now } = context;
       const { snapshot, entry } = await readEntry(database, queueEntryId);
       if (getQueueEntryState(entry, now) === "called") {
         return;
       }
       assertEntryInQueue(entry, now);
-      await commitStateChange(context, snapshot, { state: "called", calledAt: new Date(now) });
+      addAuditedStateChange(batch, context, snapshot, { state: "called", calledAt: new Date(now) });
     }),
 };
 
@@ -61,7 +59,7 @@ export const admitQueueEntry = {
   access: "admin",
   schema: v.object({ queueEntryId: idSchema, tableId: v.nullish(idSchema, null) }),
   handler: ({ queueEntryId, tableId }, context) =>
-    retryOnConflict(async () => {
+    runConditionalBatch(context, async (_reader, batch) => {
       const { database, now } = context;
       const { snapshot, entry } = await readEntry(database, queueEntryId);
       if (entry.state === "admitted" && entry.tableId === tableId) {
@@ -69,7 +67,6 @@ export const admitQueueEntry = {
       }
       assertEntryInQueue(entry, now);
 
-      const batch = database.batch();
       const reservationId =
         tableId && (await addEntryReservation(batch, context, snapshot, tableId));
       addStateChange(batch, database, snapshot, { state: "admitted", tableId, reservationId });
@@ -77,7 +74,6 @@ export const admitQueueEntry = {
       if (!reservationId) {
         addQueueAuditEvent(batch, context, entry);
       }
-      await batch.commit();
       return { reservationId };
     }),
 };
@@ -86,13 +82,13 @@ export const removeQueueEntry = {
   access: "admin",
   schema: v.object({ queueEntryId: idSchema }),
   handler: ({ queueEntryId }, context) =>
-    retryOnConflict(async () => {
+    runConditionalBatch(context, async (_reader, batch) => {
       const { database, now } = context;
       const { snapshot, entry } = await readEntry(database, queueEntryId);
       if (entry.state === "left") {
         return;
       }
       assertEntryInQueue(entry, now);
-      await commitStateChange(context, snapshot, { state: "left" });
+      addAuditedStateChange(batch, context, snapshot, { state: "left" });
     }),
 };

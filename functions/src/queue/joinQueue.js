@@ -9,7 +9,7 @@ import {
 import { guestsSchema } from "@khazri/domain/reservationSchemas";
 import * as v from "valibot";
 import { commitOnce } from "../core/commitOnce.js";
-import { retryOnConflict } from "../core/conflicts.js";
+import { runConditionalBatch } from "../core/conflicts.js";
 import { parseSnapshot, readDocument, readReservationSettings } from "../core/documents.js";
 import {
   addQueueAuditEvent,
@@ -48,7 +48,7 @@ export const joinQueue = {
   access: "member",
   schema: v.object({ guestCount: guestsSchema }),
   handler: ({ guestCount }, context) =>
-    retryOnConflict(async () => {
+    runConditionalBatch(context, async (_reader, batch) => {
       const { database, caller, now } = context;
       const snapshot = await getGuestEntryReference(
         database,
@@ -60,14 +60,12 @@ export const joinQueue = {
       }
       await assertQueueAccepts(context, { guestCount });
 
-      const batch = database.batch();
       addWaitingEntry(batch, context, snapshot, {
         userId: caller.id,
         guestName: caller.displayName,
         guestPhone: caller.phone ?? null,
         guestCount,
       });
-      await batch.commit();
       return { queueEntryId: snapshot.id };
     }),
 };

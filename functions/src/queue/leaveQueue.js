@@ -1,13 +1,13 @@
 import { getBusinessDate } from "@khazri/domain/businessDate";
 import * as v from "valibot";
-import { retryOnConflict } from "../core/conflicts.js";
+import { runConditionalBatch } from "../core/conflicts.js";
 import { addStateChange, getGuestEntryReference } from "./queueDocuments.js";
 
 export const leaveQueue = {
   access: "member",
   schema: v.object({}),
   handler: (_input, { database, caller, now }) =>
-    retryOnConflict(async () => {
+    runConditionalBatch({ database }, async (_reader, batch) => {
       const snapshot = await getGuestEntryReference(
         database,
         getBusinessDate(now),
@@ -16,8 +16,6 @@ export const leaveQueue = {
       if (!snapshot.exists || ["admitted", "left"].includes(snapshot.get("state"))) {
         return;
       }
-      const batch = database.batch();
       addStateChange(batch, database, snapshot, { state: "left" });
-      await batch.commit();
     }),
 };

@@ -1,6 +1,6 @@
 import { getBusinessDate } from "@khazri/domain/businessDate";
 import { ACTIVE_QUEUE_STATES, getQueueEntryState, getQueueStatus } from "@khazri/domain/queueRules";
-import { retryOnConflict } from "../core/conflicts.js";
+import { runConditionalBatch } from "../core/conflicts.js";
 import { parseSnapshot, readReservationSettings } from "../core/documents.js";
 import { addStateChange } from "./queueDocuments.js";
 
@@ -20,7 +20,7 @@ const hasEntryExpired = (entry, settings, now) => {
 
 /** Expires unanswered calls, and the entries that still wait when the club closes. */
 export const sweepQueue = ({ database, now }) =>
-  retryOnConflict(async () => {
+  runConditionalBatch({ database }, async (_reader, batch) => {
     const [settings, activeEntries] = await Promise.all([
       readReservationSettings(database),
       database
@@ -32,12 +32,7 @@ export const sweepQueue = ({ database, now }) =>
     const expiredSnapshots = activeEntries.docs.filter((snapshot) =>
       hasEntryExpired(parseSnapshot(snapshot), settings, now),
     );
-    if (expiredSnapshots.length === 0) {
-      return;
-    }
-    const batch = database.batch();
     for (const snapshot of expiredSnapshots) {
       addStateChange(batch, database, snapshot, { state: "expired" });
     }
-    await batch.commit();
   });

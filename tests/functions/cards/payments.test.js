@@ -52,6 +52,15 @@ describe("topUpCard", () => {
     expect(await readBalance()).toBe(1000);
   });
 
+  test("of 50 different top-ups at once, exactly the accepted ones count", async () => {
+    const outcomes = await countOutcomes(startRequests(50, () => topUpCard(100)));
+
+    const { accepted, concurrentChange = 0 } = outcomes;
+    expect(accepted + concurrentChange).toBe(50);
+    expect(await server.readCollection("transactions")).toHaveLength(accepted);
+    expect(await readBalance()).toBe(accepted * 100);
+  });
+
   test("a replay returns the first result even after the card is blocked", async () => {
     const firstReply = await topUpCard(5000, { clientRequestId: "same" });
     await setCardBlocked(true);

@@ -3,12 +3,12 @@ import { addAuditEvent } from "../core/audit.js";
 import { writeIfUnchanged } from "../core/conflicts.js";
 
 /**
- * Commits `fields` with an audit event that names those that differ from `snapshot`. Writes
+ * Adds `fields` to `batch` with an audit event that names those that differ from `snapshot`. Adds
  * nothing if none differs, so a retry adds no second event.
  *
  * @param {object} [change.metadata] Written along with a change, but not compared.
  */
-export const commitChangedFields = async (context, snapshot, change) => {
+export const addChangedFields = (batch, context, snapshot, change) => {
   const { fields, metadata, subjectLabel } = change;
   const changedFields = Object.keys(fields).filter(
     (fieldName) => !isDeepStrictEqual(fields[fieldName], snapshot.get(fieldName)),
@@ -16,8 +16,6 @@ export const commitChangedFields = async (context, snapshot, change) => {
   if (changedFields.length === 0) {
     return;
   }
-  const batch = context.database.batch();
   writeIfUnchanged(batch, snapshot, { ...fields, ...metadata });
   addAuditEvent(batch, context, { subjectId: snapshot.id, subjectLabel, changedFields });
-  await batch.commit();
 };
