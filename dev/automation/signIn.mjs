@@ -1,6 +1,6 @@
 import { readJsonFile, TEST_LOGINS_PATH } from "../stack/settings.mjs";
 import { readLanguage } from "./pageScripts.mjs";
-import { findTranslations } from "./translations.mjs";
+import { createTranslator } from "./translations.mjs";
 
 export const TEST_PASSWORD = readJsonFile(TEST_LOGINS_PATH).password;
 
@@ -10,17 +10,13 @@ export const signIn = async (
   username,
   { password = TEST_PASSWORD, rememberMe = true } = {},
 ) => {
-  const language = await page.evaluate(readLanguage);
-  const getControl = (role, englishName) =>
-    findTranslations(englishName, language).reduce(
-      (locator, name) => locator.or(page.getByRole(role, { name, exact: true })),
-      page.getByRole(role, { name: englishName, exact: true }),
-    );
+  const t = createTranslator(await page.evaluate(readLanguage));
+  const getControl = (role, key) => page.getByRole(role, { name: t(key), exact: true });
 
-  const identifierField = getControl("textbox", "Phone or username");
+  const identifierField = getControl("textbox", "auth.loginIdentifier");
   await identifierField.fill(username);
-  await getControl("textbox", "Password").fill(password);
-  await getControl("switch", "Remember me").setChecked(rememberMe);
-  await getControl("button", "Sign in").click();
+  await getControl("textbox", "auth.password").fill(password);
+  await getControl("switch", "auth.rememberMe").setChecked(rememberMe);
+  await getControl("button", "auth.signIn").click();
   await identifierField.waitFor({ state: "hidden" });
 };

@@ -16,14 +16,6 @@ const readMessages = (language) =>
       ]),
   );
 
-/** Returns `[key, text]` for every message in the nested `messages`. */
-const flattenMessages = (messages, keyPrefix = "") =>
-  Object.entries(messages).flatMap(([name, value]) =>
-    typeof value === "string"
-      ? [[keyPrefix + name, value]]
-      : flattenMessages(value, `${keyPrefix}${name}.`),
-  );
-
 const i18n = createInstance();
 i18n.init({
   resources: Object.fromEntries(
@@ -38,9 +30,3 @@ i18n.init({
 
 /** Returns the app's `t(key, values)` for `language`. */
 export const createTranslator = (language) => i18n.getFixedT(language);
-
-/** Returns the text in `language` of each message that reads `englishText` in English. */
-export const findTranslations = (englishText, language) =>
-  flattenMessages(i18n.getResourceBundle("en", "translation"))
-    .filter(([, text]) => text === englishText)
-    .map(([key]) => i18n.t(key, { lng: language }));
