@@ -13,8 +13,6 @@ const Tabs = createBottomTabNavigator();
 
 const renderTabBar = (props) => <TabBar {...props} />;
 
-const createTabIcon = (TabIcon) => (iconProps) => <TabIcon {...iconProps} strokeWidth={1.8} />;
-
 const GuestTabs = () => {
   const { t } = useTranslation();
   const tabs = [
@@ -37,7 +35,7 @@ const GuestTabs = () => {
           key={name}
           name={name}
           component={screen}
-          options={{ title, tabBarIcon: createTabIcon(icon) }}
+          options={{ title, tabBarIcon: icon }}
         />
       ))}
     </Tabs.Navigator>
