@@ -33,7 +33,7 @@ const checkPortIsFree = async (name, port) => {
     await once(server, "listening");
   } catch (error) {
     throw new Error(
-      `Port ${port} (${name}) is in use. Stop its process, or set KHAZRI_PORT_OFFSET=100.`,
+      `Port ${port} (${name}) is in use. Stop its process, or add 100 to KHAZRI_PORT_OFFSET.`,
       { cause: error },
     );
   }
