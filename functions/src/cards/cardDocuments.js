@@ -14,6 +14,11 @@ export const readCardSnapshot = async (database, memberCardId) => {
   return snapshot;
 };
 
+export const readCardNumbers = async (database, userId) => {
+  const cards = await database.collection("memberCards").where("userId", "==", userId).get();
+  return cards.docs.map((card) => card.get("cardNumber"));
+};
+
 /** Checks the cards too, since one that was written outside `addMemberCard` has no index entry. */
 export const isCardNumberTaken = async (database, cardNumber) => {
   const [indexEntry, cards] = await Promise.all([

@@ -6,7 +6,12 @@ import * as v from "valibot";
 import { commitOnce } from "../core/commitOnce.js";
 import { writeIfUnchanged } from "../core/conflicts.js";
 import { generateDigits } from "../core/generateDigits.js";
-import { addCardAuditEvent, addMemberCard, isCardNumberTaken } from "./cardDocuments.js";
+import {
+  addCardAuditEvent,
+  addMemberCard,
+  isCardNumberTaken,
+  readCardNumbers,
+} from "./cardDocuments.js";
 import { cardRefusals } from "./cardRefusals.js";
 
 const MAX_CARD_COUNT = 20;
@@ -15,11 +20,6 @@ const RANDOM_DIGIT_COUNT = 12;
 
 /** A duplicate fails the commit, and the next attempt generates another number. */
 const generateCardNumber = () => CARD_NUMBER_PREFIX + generateDigits(RANDOM_DIGIT_COUNT);
-
-const readCardNumbers = async (database, userId) => {
-  const cards = await database.collection("memberCards").where("userId", "==", userId).get();
-  return cards.docs.map((card) => card.get("cardNumber"));
-};
 
 export const issueCard = {
   access: "admin",

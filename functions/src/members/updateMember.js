@@ -4,14 +4,10 @@ import { ACTIVE_STATUSES } from "@khazri/domain/reservationStatus";
 import { createSearchTokens } from "@khazri/domain/search";
 import * as v from "valibot";
 import { getLoginReference, listLogins } from "../accounts/accountDocuments.js";
+import { readCardNumbers } from "../cards/cardDocuments.js";
 import { addAuditEvent } from "../core/audit.js";
 import { retryOnConflict, writeIfUnchanged } from "../core/conflicts.js";
 import { assertLoginsAvailable, readEditableMember } from "./memberChecks.js";
-
-const readCardNumbers = async (database, userId) => {
-  const { docs } = await database.collection("memberCards").where("userId", "==", userId).get();
-  return docs.map((card) => card.get("cardNumber"));
-};
 
 const queryActiveReservations = (database, userId) =>
   database
