@@ -3,7 +3,7 @@ import { AppState } from "react-native";
 import createBrightness from "./createBrightness";
 
 const onError = jest.fn();
-const flushPromises = () => new Promise(setImmediate);
+const flushPromises = () => jest.advanceTimersByTimeAsync(0);
 const changeAppState = (appState) => AppState.addEventListener.mock.lastCall[1](appState);
 
 const getAppliedLevels = async () => {

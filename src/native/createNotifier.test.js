@@ -1,15 +1,12 @@
 import notifee, { AlarmType, TriggerType } from "@notifee/react-native";
 import i18n from "@i18n/i18n";
+import { NOW } from "@tests/app/support/builders";
 import createNotifier from "./createNotifier";
 
-const NOW = 1_800_000_000_000;
 const reminder = { id: "r1", title: "Tonight", body: "T12, 23:00", url: "khazri://receipt/r1" };
 const notifier = createNotifier({ onError: jest.fn() });
 
-beforeEach(() => {
-  jest.clearAllMocks();
-  jest.useFakeTimers({ now: NOW });
-});
+beforeEach(jest.clearAllMocks);
 
 test("shows a notification that opens the app at its URL", async () => {
   await notifier.show(reminder);
@@ -39,7 +36,7 @@ test("schedules a future time with an inexact alarm", async () => {
 
   expect(notifee.createTriggerNotification.mock.lastCall[1]).toEqual({
     type: TriggerType.TIMESTAMP,
-    timestamp: 1_800_000_000_001,
+    timestamp: NOW + 1,
     alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
   });
 });

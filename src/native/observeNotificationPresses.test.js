@@ -5,7 +5,7 @@ import observeNotificationPresses from "./observeNotificationPresses";
 const notification = { id: "queue", data: { url: "khazri://queue" } };
 const handler = jest.fn();
 const onError = jest.fn();
-const flushPromises = () => new Promise(setImmediate);
+const flushPromises = () => jest.advanceTimersByTimeAsync(0);
 const emitEvent = (subscribe, type) =>
   subscribe.mock.lastCall[0]({ type, detail: { notification } });
 

@@ -9,6 +9,7 @@ jest.mock("@sayem314/react-native-keep-awake", () => ({
   deactivateKeepAwake: jest.fn(),
 }));
 jest.mock("react-native-bootsplash", () => ({ hide: jest.fn() }));
+jest.mock("react-native-camera-kit", () => ({ Camera: "Camera", CameraType: { Back: "back" } }));
 jest.mock("react-native-haptic-feedback", () => ({ trigger: jest.fn() }));
 jest.mock("react-native-image-picker", () => ({ launchImageLibrary: jest.fn() }));
 jest.mock("react-native-keychain", () => ({
