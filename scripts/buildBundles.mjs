@@ -13,9 +13,8 @@ const developmentValues = readDevelopmentValues(projectRoot);
 for (const platform of PLATFORMS) {
   const bundle = buildBundle({ projectRoot, platform });
   console.log(
-    `${platform}: ${formatMegabytes(bundle.bytecodeSize)} of Hermes bytecode, from ` +
-      `${formatMegabytes(Buffer.byteLength(bundle.code))} of JavaScript ` +
-      `in ${bundle.modulePaths.length} modules`,
+    `${platform}: ${formatMegabytes(bundle.bytecode.length)} of Hermes bytecode ` +
+      `from ${bundle.modulePaths.length} modules`,
   );
   for (const problem of findBundleProblems(bundle, developmentValues)) {
     console.error(`Error: the ${platform} bundle ${problem}.`);

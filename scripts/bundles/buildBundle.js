@@ -1,5 +1,5 @@
 import { execFileSync } from "node:child_process";
-import { mkdirSync, readFileSync, rmSync, statSync } from "node:fs";
+import { mkdirSync, readFileSync, rmSync } from "node:fs";
 import path from "node:path";
 
 const HERMES_COMPILERS = {
@@ -11,7 +11,7 @@ const HERMES_COMPILERS = {
 /**
  * Builds dist/`platform` with the Metro and hermesc options of a Gradle release build.
  *
- * @returns {{ platform: string, code: string, modulePaths: string[], bytecodeSize: number }}
+ * @returns {{ platform: string, bytecode: Buffer, modulePaths: string[] }}
  *   `modulePaths` are relative to `projectRoot`, with forward slashes.
  */
 export const buildBundle = ({ projectRoot, platform }) => {
@@ -51,8 +51,7 @@ export const buildBundle = ({ projectRoot, platform }) => {
   const { sources } = JSON.parse(readFileSync(sourceMapPath, "utf8"));
   return {
     platform,
-    code: readFileSync(codePath, "utf8"),
+    bytecode: readFileSync(bytecodePath),
     modulePaths: sources.map((source) => path.relative(projectRoot, source).replaceAll("\\", "/")),
-    bytecodeSize: statSync(bytecodePath).size,
   };
 };

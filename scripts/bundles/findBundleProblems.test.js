@@ -9,26 +9,29 @@ const checkBundle = (overrides) =>
   findBundleProblems(
     {
       platform: "android",
-      code: "var fallback = 'http://localhost:8081/';",
+      bytecode: Buffer.from("http://localhost:8081/"),
       modulePaths: ["index.js", "src/devices/list.js", "node_modules/library/dev/index.js"],
-      bytecodeSize: 6_500_000,
       ...overrides,
     },
     developmentValues,
   );
 
-test("accepts a clean Android bundle of exactly 6.5 MB", () => {
+test("accepts a clean bundle", () => {
   expect(checkBundle()).toEqual([]);
 });
 
+test("accepts an Android bundle of exactly 6.5 MB", () => {
+  expect(checkBundle({ bytecode: Buffer.alloc(6_500_000) })).toEqual([]);
+});
+
 test("refuses an Android bundle one byte over the limit", () => {
-  expect(checkBundle({ bytecodeSize: 6_500_001 })).toEqual([
+  expect(checkBundle({ bytecode: Buffer.alloc(6_500_001) })).toEqual([
     "has 6500001 bytes of bytecode, over the limit of 6500000",
   ]);
 });
 
 test("sets no size limit for iOS", () => {
-  expect(checkBundle({ platform: "ios", bytecodeSize: 6_500_001 })).toEqual([]);
+  expect(checkBundle({ platform: "ios", bytecode: Buffer.alloc(6_500_001) })).toEqual([]);
 });
 
 test.each(["dev/emulatorPorts.json", "tests/app/render.js"])(
@@ -39,19 +42,25 @@ test.each(["dev/emulatorPorts.json", "tests/app/render.js"])(
 );
 
 test("refuses the password of the test logins without printing it", () => {
-  expect(checkBundle({ code: `signIn("${testLogins.password}")` })).toEqual([
+  expect(checkBundle({ bytecode: Buffer.from(`signIn("${testLogins.password}")`) })).toEqual([
     "contains the password of the test logins",
   ]);
 });
 
 test.each(["127.0.0.1", "10.0.2.2", "localhost:9099"])("refuses the emulator host %s", (host) => {
-  expect(checkBundle({ code: `connect("${host}")` })).toEqual([
+  expect(checkBundle({ bytecode: Buffer.from(`connect("${host}")`) })).toEqual([
     `contains the emulator host ${host}`,
   ]);
 });
 
+test("finds a host inside a UTF-16 string", () => {
+  expect(checkBundle({ bytecode: Buffer.from("Xəzri 10.0.2.2", "utf16le") })).toEqual([
+    "contains the emulator host 10.0.2.2",
+  ]);
+});
+
 test("refuses the emulator project id", () => {
-  expect(checkBundle({ code: 'projectId: "demo-khazri"' })).toEqual([
+  expect(checkBundle({ bytecode: Buffer.from('projectId: "demo-khazri"') })).toEqual([
     "contains the emulator project id",
   ]);
 });
