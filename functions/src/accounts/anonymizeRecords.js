@@ -43,7 +43,6 @@ export const anonymizeRecords = async (database, userId) => {
     [userId, ""],
     ...queueEntries.map((entry) => [entry.id, ""]),
     ...cards.map((card) => [card.id, maskCardNumber(card.get("cardNumber"))]),
-    ...reservations.map((reservation) => [reservation.id, reservation.get("tableLabel")]),
   ]);
   const auditEvents = database.collection("auditEvents");
   const [subjectEvents, actorEvents] = await Promise.all([
