@@ -1,0 +1,90 @@
+import { useEffect, useRef, useState } from "react";
+import { getBusinessDate } from "@khazri/domain/businessDate";
+import Calendar from "lucide-react-native/icons/calendar";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
+import spacing from "@assets/spacing";
+import useFormatters from "@hooks/useFormatters";
+import useItemLayouts from "@hooks/useItemLayouts";
+import useNow from "@hooks/useNow";
+import Chip from "../Chip";
+import ChipRow from "../ChipRow";
+import IconButton from "../IconButton";
+import NightCalendarSheet from "./NightCalendarSheet";
+
+/** How much of the earlier chips stays in view after scrolling to the selected one. */
+const SCROLL_MARGIN = 100;
+
+/**
+ * A row of nights with a calendar button. `minDate` and `maxDate` bound the calendar, and default
+ * to the ends of `dates`; a date picked outside `dates` gets a chip while it is selected.
+ */
+const NightChips = ({
+  dates,
+  marks,
+  selectedDate,
+  minDate = dates[0],
+  maxDate = dates[dates.length - 1],
+  onSelect,
+}) => {
+  const { t } = useTranslation();
+  const { getNightParts } = useFormatters();
+  const tonight = getBusinessDate(useNow());
+  const rowRef = useRef(null);
+  const isMotionReduced = useReducedMotion();
+  const [layouts, createLayoutHandler] = useItemLayouts();
+  const [isCalendarVisible, setIsCalendarVisible] = useState(false);
+  const selectedX = layouts[selectedDate]?.x ?? 0;
+
+  useEffect(() => {
+    rowRef.current.scrollTo({
+      x: Math.max(selectedX - SCROLL_MARGIN, 0),
+      animated: !isMotionReduced,
+    });
+  }, [selectedX, isMotionReduced]);
+
+  const formatChipLabel = (date) => {
+    const { weekday, day } = getNightParts(date);
+    const name = date === tonight ? t("common.tonight") : `${weekday} ${day}`;
+    return marks?.[date] ? `${name} · ${marks[date].label}` : name;
+  };
+
+  return (
+    <View style={styles.row}>
+      <ChipRow ref={rowRef} isFullBleed={false} style={styles.chips}>
+        {[...new Set([...dates, selectedDate])].sort().map((date) => (
+          <Chip
+            key={date}
+            variant="outlined"
+            label={formatChipLabel(date)}
+            isSelected={date === selectedDate}
+            onLayout={createLayoutHandler(date)}
+            onPress={() => onSelect(date)}
+          />
+        ))}
+      </ChipRow>
+      <IconButton
+        icon={Calendar}
+        label={t("floor.pickNight")}
+        onPress={() => setIsCalendarVisible(true)}
+      />
+      <NightCalendarSheet
+        isVisible={isCalendarVisible}
+        marks={marks}
+        selectedDate={selectedDate}
+        minDate={minDate}
+        maxDate={maxDate}
+        onSelect={onSelect}
+        onClose={() => setIsCalendarVisible(false)}
+      />
+    </View>
+  );
+};
+
+export default NightChips;
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  chips: { flexGrow: 1, flexShrink: 1, flexBasis: 0 },
+});
