@@ -1,0 +1,108 @@
+import { memo } from "react";
+import { useNavigation } from "@react-navigation/native";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import QrCode from "lucide-react-native/icons/qr-code";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { isActiveStatus } from "@khazri/domain/reservationStatus";
+import colors from "@assets/colors";
+import spacing, { radii, sizes } from "@assets/spacing";
+import useFormatters from "@hooks/useFormatters";
+import routeNames from "@navigation/routeNames";
+import AppText from "../AppText";
+import Icon from "../Icon";
+import Surface from "../Surface";
+import Touchable from "../Touchable";
+import ReservationStatusTag from "./ReservationStatusTag";
+import { isEntryCodeVisible } from "./statusAppearance";
+
+/** Opens the reservation; its QR button opens the entry code. */
+const ReservationCard = ({ reservation, style }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const formatters = useFormatters();
+  const { id: reservationId, status, businessDate } = reservation;
+  const { weekday, day } = formatters.getNightParts(businessDate);
+  const isActive = isActiveStatus(status);
+  const hasQrButton = isEntryCodeVisible(status);
+
+  const title = [
+    formatters.translateField(reservation.hall, "name"),
+    reservation.tableLabel,
+    formatters.formatArrivalTime(reservation.startAt),
+  ].join(" · ");
+  const detail =
+    status === "billCompleted"
+      ? formatters.formatMoney(reservation.total)
+      : t("common.guestCount", { count: reservation.guests });
+  const statusLabel = t(`reservation.status.${status}`);
+
+  // The two buttons are siblings: a screen reader cannot reach a button inside another.
+  return (
+    <Surface style={[styles.card, style]}>
+      <Touchable
+        label={[formatters.formatNight(businessDate), title, statusLabel, detail].join(", ")}
+        onPress={() => navigation.navigate(routeNames.reservationDetail, { reservationId })}
+        style={styles.summary}
+      >
+        <View style={styles.dateTile}>
+          <AppText variant="overline" color={isActive ? "accent" : "textMuted"}>
+            {weekday}
+          </AppText>
+          <AppText variant="figure">{day}</AppText>
+        </View>
+        <View style={styles.texts}>
+          <AppText variant="bodyStrong">{title}</AppText>
+          <View style={styles.details}>
+            <ReservationStatusTag status={status} />
+            <AppText variant="small" color="textMuted">
+              {detail}
+            </AppText>
+          </View>
+        </View>
+        {!hasQrButton && <Icon icon={ChevronRight} size={18} color="textMuted" />}
+      </Touchable>
+      {hasQrButton && (
+        <Touchable
+          label={t("reservation.showEntryCode")}
+          onPress={() => navigation.navigate(routeNames.entryCode, { reservationId })}
+          style={styles.qrButton}
+        >
+          <Icon icon={QrCode} size={26} color="textInverse" strokeWidth={2} />
+        </Touchable>
+      )}
+    </Surface>
+  );
+};
+
+export default memo(ReservationCard);
+
+const styles = StyleSheet.create({
+  card: { flexDirection: "row", alignItems: "center", padding: 0 },
+  summary: { flex: 1, flexDirection: "row", alignItems: "center", gap: spacing.md, padding: 14 },
+  dateTile: {
+    minWidth: 52,
+    alignItems: "center",
+    paddingHorizontal: spacing.xs,
+    paddingVertical: 7,
+    borderRadius: radii.chip,
+    backgroundColor: colors.surfaceRaised,
+  },
+  texts: { flex: 1, gap: 6 },
+  details: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  qrButton: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: "center",
+    justifyContent: "center",
+    marginRight: 14,
+    borderRadius: spacing.md,
+    backgroundColor: colors.white,
+  },
+});
