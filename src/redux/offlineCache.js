@@ -8,8 +8,13 @@ import resourceDefinitions from "./resourceDefinitions";
 const CACHE_VERSION = 1;
 
 const documentSchema = v.looseObject({ id: v.string() });
-const cachedDocumentSchema = v.optional(v.object({ data: v.nullable(documentSchema) }));
-const cachedListSchema = v.optional(v.object({ data: v.array(documentSchema) }));
+
+/** A corrupt resource is restored as not loaded, so that it cannot take the QR codes with it. */
+const createResourceSchema = (dataSchema) =>
+  v.optional(v.fallback(v.object({ data: dataSchema }), {}));
+
+const cachedDocumentSchema = createResourceSchema(v.nullable(documentSchema));
+const cachedListSchema = createResourceSchema(v.array(documentSchema));
 
 /** The stored slices. A slice that fails its schema is dropped and the others are kept. */
 const SLICE_SCHEMAS = {
@@ -23,7 +28,7 @@ const SLICE_SCHEMAS = {
   }),
   resources: v.object({
     venue: cachedDocumentSchema,
-    reservationSettings: v.optional(v.object({ data: v.looseObject({ openHour: v.number() }) })),
+    reservationSettings: createResourceSchema(v.looseObject({ openHour: v.number() })),
     profile: cachedDocumentSchema,
     profilePhoto: cachedDocumentSchema,
     memberCards: cachedListSchema,
