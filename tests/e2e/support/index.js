@@ -6,6 +6,7 @@ import { launchBrowser } from "../../../dev/automation/launchBrowser.mjs";
 import { getPortOffset, getPorts } from "../../../dev/stack/settings.mjs";
 import { locatorMatchers } from "./locatorMatchers";
 
+export * from "./navigation";
 export { signIn, TEST_PASSWORD } from "../../../dev/automation/signIn.mjs";
 export { createTranslator } from "../../../dev/automation/translations.mjs";
 export { waitUntil } from "../../../dev/automation/waitUntil.mjs";
