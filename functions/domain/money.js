@@ -48,6 +48,10 @@ export const parseMoneyInput = (text) => {
   return Number.isSafeInteger(amount) ? amount : null;
 };
 
+/** Returns `amount` (qəpik) as the text of an input: parseMoneyInput reads it back unchanged. */
+export const formatMoneyInput = (amount, language) =>
+  formatAmount(amount, language, { isCompact: true }).replaceAll(SEPARATORS[language].group, "");
+
 /** Accepts money as people type it; outputs qəpik. `minimum` and `maximum` are qəpik. */
 export const createMoneyInputSchema = ({ minimum = 0, maximum = MAX_AMOUNT } = {}) =>
   v.pipe(
@@ -56,6 +60,6 @@ export const createMoneyInputSchema = ({ minimum = 0, maximum = MAX_AMOUNT } = {
     v.nonEmpty("required"),
     v.transform(parseMoneyInput),
     v.number("invalidAmount"),
-    v.minValue(minimum, "tooSmall"),
-    v.maxValue(maximum, "tooLarge"),
+    v.minValue(minimum, "amountTooSmall"),
+    v.maxValue(maximum, "amountTooLarge"),
   );

@@ -1,5 +1,11 @@
 import * as v from "valibot";
-import { createMoneyInputSchema, formatAmount, formatMoney, parseMoneyInput } from "./money.js";
+import {
+  createMoneyInputSchema,
+  formatAmount,
+  formatMoney,
+  formatMoneyInput,
+  parseMoneyInput,
+} from "./money.js";
 
 describe("formatMoney", () => {
   test.each([
@@ -63,6 +69,14 @@ describe("parseMoneyInput", () => {
   });
 });
 
+test.each([
+  [120000, "en", "1200"],
+  [123450, "az", "1234,50"],
+  [123450, "ru", "1234,50"],
+])("formatMoneyInput writes %i in %s as %s", (amount, language, expectedText) => {
+  expect(formatMoneyInput(amount, language)).toBe(expectedText);
+});
+
 describe("createMoneyInputSchema", () => {
   const schema = createMoneyInputSchema({ minimum: 1, maximum: 5000 });
 
@@ -73,8 +87,8 @@ describe("createMoneyInputSchema", () => {
   test.each([
     [" ", "required"],
     ["abc", "invalidAmount"],
-    ["0", "tooSmall"],
-    ["50,01", "tooLarge"],
+    ["0", "amountTooSmall"],
+    ["50,01", "amountTooLarge"],
   ])("reports %j as %s", (text, expectedMessage) => {
     expect(v.safeParse(schema, text).issues[0].message).toBe(expectedMessage);
   });

@@ -4,6 +4,8 @@ const CAUSES = {
   tooLong: ({ requirement }) => `must have a length of at most ${requirement}`,
   tooSmall: ({ requirement }) => `must be at least ${requirement}`,
   tooLarge: ({ requirement }) => `must be at most ${requirement}`,
+  // A limit on money is in qəpik, while the file is in manat.
+  amountTooLarge: ({ requirement }) => `must be at most ${requirement / 100}`,
   notAnInteger: () => "must be an integer",
   tooManyDecimals: () => "must have at most two decimals",
   invalidId: () => "must consist of ASCII letters, digits, - and _",
@@ -13,7 +15,6 @@ const CAUSES = {
   invalidOpeningHours: () => "must end the night by 12:00, when the business date rolls over",
 };
 
-const MONEY_KEYS = ["price", "minSpend"];
 const TYPE_ISSUES = ["string", "boolean", "array", "strict_object", "picklist"];
 
 /** Returns a location such as `halls[0] (main).tables[3] (T4)`. */
@@ -29,11 +30,7 @@ export const formatLocation = (path) =>
     .join("")
     .slice(1);
 
-const describeCause = (issue, key) => {
-  // A limit on money is in qəpik, while the file is in manat.
-  if (MONEY_KEYS.includes(key) && issue.message === "tooLarge") {
-    return `must be at most ${issue.requirement / 100}`;
-  }
+const describeCause = (issue) => {
   const isTypeIssue = TYPE_ISSUES.includes(issue.type) && issue.message !== "invalidPhone";
   const describe = isTypeIssue ? undefined : CAUSES[issue.message];
   return describe?.(issue) ?? `must be ${issue.expected}`;
@@ -45,9 +42,9 @@ export const describeIssue = (issue) => {
     return `The top level must be an object, received ${issue.received}`;
   }
   const location = formatLocation(issue.path);
-  const { key, value, origin } = issue.path.at(-1);
+  const { value, origin } = issue.path.at(-1);
   if (origin === "key") {
     return `${location}: ${issue.expected === "never" ? "unknown key" : "required key is missing"}`;
   }
-  return `${location}: ${describeCause(issue, key)}, received ${JSON.stringify(value)}`;
+  return `${location}: ${describeCause(issue)}, received ${JSON.stringify(value)}`;
 };

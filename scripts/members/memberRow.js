@@ -8,7 +8,7 @@ import { getColumnLabel } from "./memberTable.js";
 const CAUSES = {
   required: "is empty",
   tooLong: "is too long",
-  tooLarge: "is too large",
+  amountTooLarge: "is too large",
   lostLetters: 'has "?" where a letter was lost; save the original sheet as "CSV UTF-8"',
   rounded: "was rounded by the spreadsheet; format the column as text and enter it again",
   invalidPhone: "is not a phone number",

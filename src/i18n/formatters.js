@@ -6,7 +6,7 @@ import {
   toBakuWallClock,
 } from "@khazri/domain/businessDate";
 import { getTranslatedField, LANGUAGES } from "@khazri/domain/languages";
-import { formatAmount, formatMoney } from "@khazri/domain/money";
+import { formatAmount, formatMoney, formatMoneyInput } from "@khazri/domain/money";
 import i18n from "./i18n";
 
 /** Every time is shown in Baku time, whatever the phone's zone. */
@@ -69,6 +69,8 @@ const createFormatters = (language) => {
     formatMoney: (amount) => formatMoney(amount, language),
     /** "250 ₼": as formatMoney, without a zero fraction */
     formatPrice: (amount) => formatMoney(amount, language, { isCompact: true }),
+    /** "1234.50" or "250": a value for MoneyField */
+    formatMoneyInput: (amount) => formatMoneyInput(amount, language),
     translateField: (document, fieldName) => getTranslatedField(document, fieldName, language),
   };
 };
