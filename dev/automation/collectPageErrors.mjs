@@ -1,5 +1,10 @@
-/** Chromium and the Firestore SDK log these for refusals and outages that the app handles. */
-const IGNORED_MESSAGES = [/^Failed to load resource/, /@firebase\/firestore/];
+const IGNORED_MESSAGES = [
+  // Chromium and the Firestore SDK log these for refusals and outages that the app handles.
+  /^Failed to load resource/,
+  /@firebase\/firestore/,
+  // react-native-modal listens for Android's back button, which a browser does not have.
+  /^BackHandler is not supported on web/,
+];
 
 /** Returns an array that receives each uncaught error and console error of `page`. */
 export const collectPageErrors = (page) => {

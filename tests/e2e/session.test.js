@@ -41,7 +41,7 @@ test("a wrong password is refused inline", async () => {
   await page.getByRole("textbox", { name: "Phone or username" }).fill("leyla");
   await page.getByRole("textbox", { name: "Password" }).fill("not-the-password");
   await getButton(page, "Sign in").click();
-  await expect(page.getByRole("alert")).toContainText("login or password");
+  await expect(page.getByRole("alert")).toHaveText("Wrong phone, username or password.");
 });
 
 test("a revoked session returns to Login with a message", async () => {

@@ -30,7 +30,6 @@ const LoginForm = () => {
         name="loginIdentifier"
         label={t("auth.loginIdentifier")}
         icon={UserRound}
-        placeholder="050 123 45 67"
         autoCapitalize="none"
         autoCorrect={false}
         autoComplete="username"
