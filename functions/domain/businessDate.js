@@ -41,3 +41,6 @@ export const isAfterMidnight = (time) => toBakuWallClock(time).hour() < ROLLOVER
 export const formatClockTime = (time) => toBakuWallClock(time).format("HH:mm");
 
 export const formatHour = (hour) => `${String(hour).padStart(2, "0")}:00`;
+
+export const formatOpeningHours = ({ openHour, closeHour }) =>
+  `${formatHour(openHour)}–${formatHour(closeHour)}`;

@@ -46,3 +46,13 @@ export const phoneSchema = v.pipe(
   v.transform(normalizePhone),
   v.string("invalidPhone"),
 );
+
+/** As phoneSchema, but outputs null for a blank field. */
+export const optionalPhoneSchema = v.lazy((text) =>
+  text?.trim()
+    ? phoneSchema
+    : v.pipe(
+        v.any(),
+        v.transform(() => null),
+      ),
+);

@@ -1,5 +1,5 @@
 import { CANCELLATION_NOTICE_MS } from "@khazri/domain/bookingRules";
-import { formatHour, HOUR_MS } from "@khazri/domain/businessDate";
+import { formatOpeningHours, HOUR_MS } from "@khazri/domain/businessDate";
 import { defineRefusals } from "../core/refusal.js";
 
 const NOTICE_HOURS = CANCELLATION_NOTICE_MS / HOUR_MS;
@@ -34,7 +34,7 @@ export const ruleRefusals = defineRefusals({
     },
   }),
   outsideOpeningHours: ({ openHour, closeHour }) => {
-    const hours = `${formatHour(openHour)}–${formatHour(closeHour)}`;
+    const hours = formatOpeningHours({ openHour, closeHour });
     return {
       status: "failed-precondition",
       message: `startAt is outside openHour ${openHour} to closeHour ${closeHour}.`,

@@ -13,6 +13,7 @@ import SegmentedControl from "../SegmentedControl";
 import StateMessage from "../StateMessage";
 import FloorPlan from "./FloorPlan";
 import PlanLegend from "./PlanLegend";
+import PlanSkeleton from "./PlanSkeleton";
 import TableList from "./TableList";
 import { buildTableViews } from "./tableViews";
 import useTablePress from "./useTablePress";
@@ -23,6 +24,7 @@ import useVisibleHall from "./useVisibleHall";
  *
  * @param {object} props
  * @param {object[]} [props.availability] One night's `tableAvailability` documents.
+ * @param {boolean} [props.isLoading] Keeps the chosen hall and view while another night loads.
  * @param {(table: object, status: string) => boolean} [props.isTableSelectable] Default: it is free.
  * @param {Record<string, import("./tableViews").Caption>} [props.captions] By table id.
  * @param {(table: object, status: string) => void} props.onTablePress Only for a selectable table.
@@ -39,6 +41,7 @@ const HallBrowser = ({
   ownHoldId,
   captions,
   hasFreeCount = false,
+  isLoading = false,
   isTableSelectable,
   onTablePress,
   onUnselectablePress,
@@ -70,6 +73,21 @@ const HallBrowser = ({
   });
   const freeCount = tableViews.filter(({ status }) => status === "free").length;
 
+  const hallContent = isListVisible ? (
+    <TableList tableViews={tableViews} onTablePress={handleTablePress} />
+  ) : (
+    <>
+      <FloorPlan
+        key={hall.id}
+        hall={hall}
+        features={features}
+        tableViews={tableViews}
+        onTablePress={handleTablePress}
+      />
+      <PlanLegend hasSuggestions={tableViews.some(({ isSuggested }) => isSuggested)} />
+    </>
+  );
+
   return (
     <View style={styles.browser}>
       <View style={styles.controls}>
@@ -86,21 +104,8 @@ const HallBrowser = ({
           onPress={() => setIsListVisible(!isListVisible)}
         />
       </View>
-      {isListVisible ? (
-        <TableList tableViews={tableViews} onTablePress={handleTablePress} />
-      ) : (
-        <>
-          <FloorPlan
-            key={hall.id}
-            hall={hall}
-            features={features}
-            tableViews={tableViews}
-            onTablePress={handleTablePress}
-          />
-          <PlanLegend hasSuggestions={tableViews.some(({ isSuggested }) => isSuggested)} />
-        </>
-      )}
-      {hasFreeCount && (
+      {isLoading ? <PlanSkeleton /> : hallContent}
+      {hasFreeCount && !isLoading && (
         <AppText variant="small" color="textMuted" align="center">
           {t("floor.freeCount", { count: freeCount, hall: translateField(hall, "name") })}
         </AppText>

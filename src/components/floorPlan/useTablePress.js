@@ -12,7 +12,9 @@ const useTablePress = ({ onTablePress, onUnselectablePress }) => {
   const explainRefusal = (table, status) =>
     presentToast({
       tone: "warning",
-      message: t(`floor.refusals.${status}`, { table: table.label }),
+      message: t(`floor.refusals.${status === "free" ? "tooSmall" : status}`, {
+        table: table.label,
+      }),
     });
 
   useLayoutEffect(() => {

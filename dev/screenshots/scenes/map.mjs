@@ -1,0 +1,82 @@
+import { getNightDate } from "../../seed/seedTimes.js";
+
+const getTable = (page, label) => page.getByRole("button", { name: new RegExp(`^${label},`) });
+
+const pressButton = (page, name) => page.getByRole("button", { name, exact: true }).click();
+
+const showHall = (page, hallIndex) =>
+  page.getByRole("tablist", { name: /.+/ }).first().getByRole("tab").nth(hallIndex).click();
+
+const openMap = async ({ page, t }) => {
+  await page.getByRole("tab", { name: t("common.tabs.map") }).click();
+  await page.getByRole("button", { name: t("floor.pickNight") }).waitFor();
+};
+
+const blockEveryTable = async ({ database, findDocuments }, businessDate) => {
+  const batch = database.batch();
+  for (const { id: tableId } of await findDocuments("tables")) {
+    batch.set(database.doc(`tableAvailability/${businessDate}_${tableId}`), {
+      businessDate,
+      tableId,
+      status: "reserved",
+    });
+  }
+  await batch.commit();
+};
+
+export default [
+  {
+    name: "guest",
+    username: "leyla",
+    prepare: ({ openClubAllDay }) => openClubAllDay(),
+    run: async (context) => {
+      const { page, app, t, capture, updateSettings } = context;
+      await openMap(context);
+      await updateSettings({ openHour: 22, closeHour: 4 });
+      await getTable(page, "T12").waitFor();
+      await capture("map-main");
+      await showHall(page, 1);
+      await capture("map-terrace");
+      await showHall(page, 2);
+      await capture("map-lounge");
+      await showHall(page, 0);
+      await pressButton(page, t("floor.showList"));
+      await getTable(page, "T2").click();
+      await capture("map-list");
+
+      await page.getByRole("link", { name: /22:00/ }).click();
+      await page.getByTestId("web-view").waitFor();
+      await capture("venue");
+      await app.goOffline();
+      await page.getByText(t("floor.streetMapOffline")).waitFor();
+      await capture("venue-offline");
+      await pressButton(page, t("ui.back"));
+      await capture("map-offline");
+    },
+  },
+  {
+    name: "unavailable-nights",
+    username: "anna",
+    prepare: async (backend) => {
+      const now = Date.now();
+      await backend.openClubAllDay();
+      await backend.updateSettings({ closedDates: [getNightDate(now, 1)] });
+      await blockEveryTable(backend, getNightDate(now, 0));
+    },
+    run: async (context) => {
+      const { page, app, t, capture } = context;
+      await openMap(context);
+      await getTable(page, "T12").waitFor();
+      await capture("map-full");
+      await page.getByRole("button", { name: t("floor.nightStates.closed") }).click();
+      await capture("map-closed");
+      await pressButton(page, t("floor.pickNight"));
+      await capture("map-calendar");
+      await pressButton(page, t("ui.close"));
+      app.stallBackend();
+      await page.getByRole("button", { name: t("floor.showNight", { night: "" }).trim() }).click();
+      await capture("map-loading");
+      app.restoreBackend();
+    },
+  },
+];

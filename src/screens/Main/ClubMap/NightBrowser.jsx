@@ -1,0 +1,54 @@
+import { useState } from "react";
+import { listAlternativeNights } from "@khazri/domain/nightAvailability";
+import { useIsFocused } from "@react-navigation/native";
+import CalendarOff from "lucide-react-native/icons/calendar-off";
+import { useTranslation } from "react-i18next";
+import NightChips from "@components/night/NightChips";
+import useNightAvailability from "@components/night/useNightAvailability";
+import Notice from "@components/Notice";
+import StateMessage from "@components/StateMessage";
+import NightFloor from "./NightFloor";
+
+const NightBrowser = ({ settings, halls, features }) => {
+  const { t } = useTranslation();
+  const isFocused = useIsFocused();
+  const { dates, nights, marks } = useNightAvailability(settings, { isPaused: !isFocused });
+  const [pickedDate, setPickedDate] = useState(null);
+
+  if (dates.length === 0) {
+    return (
+      <StateMessage
+        icon={CalendarOff}
+        title={t("floor.noNightsTitle")}
+        message={t("floor.noNightsMessage")}
+      />
+    );
+  }
+
+  const defaultDate = dates.find((date) => !settings.closedDates.includes(date)) ?? dates[0];
+  const businessDate = dates.includes(pickedDate) ? pickedDate : defaultDate;
+
+  return (
+    <>
+      <NightChips
+        dates={dates}
+        marks={marks}
+        selectedDate={businessDate}
+        onSelect={setPickedDate}
+      />
+      {!settings.mobileReservationEnabled && (
+        <Notice isBoxed tone="warning" message={t("floor.bookingPaused")} />
+      )}
+      <NightFloor
+        businessDate={businessDate}
+        alternativeDate={listAlternativeNights(nights, businessDate)[0]?.businessDate}
+        settings={settings}
+        halls={halls}
+        features={features}
+        onSelectNight={setPickedDate}
+      />
+    </>
+  );
+};
+
+export default NightBrowser;
