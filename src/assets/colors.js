@@ -32,6 +32,7 @@ export const gradients = {
     ["#A9772B", "#3D2410"],
     ["#9B3FA8", "#2A1450"],
   ],
+  admin: ["#6B4A17", "#1C150B"],
   banner: ["#3A1768", "#B23A7A"],
   menuItem: ["#4A3A1E", "#1F2531"],
 };

@@ -1,0 +1,1 @@
+export const CARD_ASPECT_RATIO = 1.6;
