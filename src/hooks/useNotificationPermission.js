@@ -1,6 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useState } from "react";
-import { useSelector } from "react-redux";
+import { useCallback, useEffect } from "react";
+import { useDispatch, useSelector } from "react-redux";
+import { permissionRead } from "@redux/slices/notificationsSlice";
 import useAdapters from "./useAdapters";
 
 /**
@@ -11,13 +12,15 @@ const useNotificationPermission = () => {
   const { notifier } = useAdapters();
   const isFocused = useIsFocused();
   const isForeground = useSelector((state) => state.connection.isForeground);
-  const [permission, setPermission] = useState(undefined);
+  const dispatch = useDispatch();
+  const permission = useSelector((state) => state.notifications.permission);
+  const setPermission = useCallback((value) => dispatch(permissionRead(value)), [dispatch]);
 
   useEffect(() => {
     if (isFocused && isForeground) {
       notifier.getPermission().then(setPermission);
     }
-  }, [notifier, isFocused, isForeground]);
+  }, [notifier, isFocused, isForeground, setPermission]);
 
   return {
     permission,

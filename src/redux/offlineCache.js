@@ -38,7 +38,7 @@ const SLICE_SCHEMAS = {
     pastReservations: cachedListSchema,
   }),
   booking: v.looseObject({}),
-  notifications: v.looseObject({}),
+  notifications: v.object({ isPromptDismissed: v.boolean() }),
 };
 
 const pickCachedResources = (resources) =>

@@ -18,6 +18,9 @@ export const selectIsManager = (state) =>
 export const selectMustChangePassword = (state) =>
   Boolean(selectProfile(state)?.mustChangePassword);
 
+export const selectAreNotificationsEnabled = (state) =>
+  selectProfile(state)?.notificationsEnabled ?? true;
+
 export const selectLanguage = (state) =>
   state.device.language ?? selectProfile(state)?.language ?? getSystemLanguage();
 
