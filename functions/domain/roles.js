@@ -8,5 +8,13 @@ export const hasAdminRights = (user, roleClaim) => user.role === "admin" && role
 export const hasManagerRights = (user, roleClaim) =>
   hasAdminRights(user, roleClaim) && !user.isRestricted;
 
+/** @returns {"guest" | "staff" | "manager"} Staff are restricted admins. */
+export const getAccessLevel = ({ role, isRestricted }) => {
+  if (role !== "admin") {
+    return "guest";
+  }
+  return isRestricted ? "staff" : "manager";
+};
+
 /** @param {number} signedInAt The token's `auth_time`, in epoch milliseconds. */
 export const isSessionRevoked = (user, signedInAt) => signedInAt < (user.sessionsValidFrom ?? 0);

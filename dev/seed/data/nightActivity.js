@@ -76,10 +76,12 @@ export const listAuditEvents = (now, reservations) => {
     buildAuditEvent("manager", "setTableBlocked", getRecentTime(now, 95), {
       subjectId: getAvailabilityId(getBusinessDate(now), "S10"),
       subjectLabel: "S10",
+      outcome: "blocked",
     }),
     buildAuditEvent("door", "setMenuItemAvailability", getRecentTime(now, 40), {
       subjectId: "vintage-champagne",
       subjectLabel: "Vintage champagne",
+      outcome: "soldOut",
     }),
     buildAuditEvent("door", "createMember", getRecentTime(now, 70), {
       subjectId: "newcomer",

@@ -61,11 +61,11 @@ export const addMemberCard = (writer, context, card) => {
 };
 
 /** Labels the event with the card's holder, unless the account is deleted, and its last digits. */
-export const addCardAuditEvent = async (writer, context, card, amount = null) => {
+export const addCardAuditEvent = async (writer, context, card, details) => {
   const holder = await readDocument(context.database.doc(`users/${card.userId}`));
   addAuditEvent(writer, context, {
     subjectId: card.id,
     subjectLabel: [holder?.displayName, maskCardNumber(card.cardNumber)].filter(Boolean).join(" "),
-    amount,
+    ...details,
   });
 };

@@ -42,7 +42,9 @@ export const reverseTopUp = {
         sourceTransactionId: transactionId,
       });
       writeIfUnchanged(batch, snapshots.sourceSnapshot, { isReversed: true });
-      await addCardAuditEvent(batch, context, parseSnapshot(snapshots.cardSnapshot), topUp.amount);
+      await addCardAuditEvent(batch, context, parseSnapshot(snapshots.cardSnapshot), {
+        amount: topUp.amount,
+      });
       return { transactionId: reversalId };
     }),
 };
@@ -77,7 +79,7 @@ export const refundTransaction = {
       writeIfUnchanged(batch, snapshots.sourceSnapshot, {
         refundedAmount: (spend.refundedAmount ?? 0) + amount,
       });
-      await addCardAuditEvent(batch, context, parseSnapshot(snapshots.cardSnapshot), amount);
+      await addCardAuditEvent(batch, context, parseSnapshot(snapshots.cardSnapshot), { amount });
       return { transactionId };
     }),
 };

@@ -18,7 +18,7 @@ const commitPayment = (type, input, context) =>
     const cardSnapshot = await readCardSnapshot(context.database, memberCardId);
     const entry = { type, amount, description: description || null };
     const transactionId = addLedgerEntry(batch, context, cardSnapshot, entry);
-    await addCardAuditEvent(batch, context, parseSnapshot(cardSnapshot), amount);
+    await addCardAuditEvent(batch, context, parseSnapshot(cardSnapshot), { amount });
     return { transactionId };
   });
 

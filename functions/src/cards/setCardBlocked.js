@@ -15,6 +15,6 @@ export const setCardBlocked = {
         return;
       }
       writeIfUnchanged(batch, cardSnapshot, { blocked });
-      await addCardAuditEvent(batch, context, card);
+      await addCardAuditEvent(batch, context, card, { outcome: blocked ? "blocked" : "unblocked" });
     }),
 };

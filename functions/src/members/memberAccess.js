@@ -1,4 +1,5 @@
 import { idSchema } from "@khazri/domain/fieldSchemas";
+import { getAccessLevel } from "@khazri/domain/roles";
 import * as v from "valibot";
 import {
   addPasswordChange,
@@ -11,14 +12,18 @@ import { clearThrottles } from "../accounts/throttle.js";
 import { addAuditEvent } from "../core/audit.js";
 import { readOtherMember } from "./memberChecks.js";
 
-const createAuditedBatch = (context, member) => {
+const createAuditedBatch = (context, member, details) => {
   const batch = context.database.batch();
-  addAuditEvent(batch, context, { subjectId: member.id, subjectLabel: member.displayName });
+  addAuditEvent(batch, context, {
+    subjectId: member.id,
+    subjectLabel: member.displayName,
+    ...details,
+  });
   return batch;
 };
 
-const commitMemberUpdate = (context, member, fields) =>
-  createAuditedBatch(context, member)
+const commitMemberUpdate = (context, member, fields, outcome) =>
+  createAuditedBatch(context, member, { outcome })
     .update(getUserReference(context.database, member.id), fields)
     .commit();
 
@@ -45,10 +50,10 @@ export const setMemberDisabled = {
     const member = await readOtherMember(context, userId);
     if (disabled) {
       const sessionsValidFrom = getRevocationTime(context.now);
-      await commitMemberUpdate(context, member, { disabled, sessionsValidFrom });
+      await commitMemberUpdate(context, member, { disabled, sessionsValidFrom }, "disabled");
       await revokeRefreshTokens(context.auth, userId);
     } else {
-      await commitMemberUpdate(context, member, { disabled });
+      await commitMemberUpdate(context, member, { disabled }, "enabled");
     }
   },
 };
@@ -64,9 +69,7 @@ export const setMemberRole = {
     const member = await readOtherMember(context, userId);
     // The claim goes first: the app refreshes its token when it sees the document change.
     await setRoleClaim(context.auth, userId, role);
-    await commitMemberUpdate(context, member, {
-      role,
-      isRestricted: role === "admin" && isRestricted,
-    });
+    const fields = { role, isRestricted: role === "admin" && isRestricted };
+    await commitMemberUpdate(context, member, fields, getAccessLevel(fields));
   },
 };

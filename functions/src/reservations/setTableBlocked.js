@@ -36,7 +36,11 @@ const addBlockChange = async (reader, batch, input, context) => {
   } else {
     writeAvailability(batch, availability, input, { status: "unavailable", isBlocked });
   }
-  addAuditEvent(batch, context, { subjectId: availability.id, subjectLabel: table.label });
+  addAuditEvent(batch, context, {
+    subjectId: availability.id,
+    subjectLabel: table.label,
+    outcome: isBlocked ? "blocked" : "unblocked",
+  });
 };
 
 export const setTableBlocked = {
