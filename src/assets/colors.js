@@ -20,6 +20,7 @@ const colors = {
   receiptText: "#1B1A17",
   receiptTextMuted: "#6B665B",
   receiptRule: "#B8B1A1",
+  receiptStamp: "#B3261E",
   white: "#FFFFFF",
   black: "#000000",
   transparent: "transparent",
