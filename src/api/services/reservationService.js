@@ -19,12 +19,14 @@ export const watchActiveReservations = ({ userId }, observer) =>
     observer,
   );
 
-export const watchPastReservations = ({ userId, limit = PAGE_SIZE }, observer) =>
+/** `status` and `paidCardId` narrow the list. */
+export const watchPastReservations = ({ userId, status, paidCardId, limit = PAGE_SIZE }, observer) =>
   watchQuery(
     buildQuery(
       "reservations",
       where("userId", "==", userId),
-      where("status", "in", PAST_STATUSES),
+      where("status", "in", status ? [status] : PAST_STATUSES),
+      ...(paidCardId ? [where("paidCardId", "==", paidCardId)] : []),
       orderBy("startAt", "desc"),
       limitTo(limit),
     ),

@@ -6,15 +6,19 @@ import CardSurface from "./CardSurface";
 import CardText from "./CardText";
 import useCardTexts from "./useCardTexts";
 
-const CardField = ({ label, value, variant = "smallStrong", style }) => (
+/** A longer user ID is set in a smaller size, on up to two lines. */
+const MAX_SHORT_ID_LENGTH = 12;
+
+const CardField = ({ label, value, style, ...valueProps }) => (
   <View style={style}>
     <CardText variant="caption">{label}</CardText>
-    <CardText variant={variant}>{value}</CardText>
+    <CardText variant="smallStrong" {...valueProps}>{value}</CardText>
   </View>
 );
 
 const CardBack = ({ card, owner }) => {
   const fields = useCardTexts().getCardFields(card, owner);
+  const isLongId = card.userId.length > MAX_SHORT_ID_LENGTH;
 
   return (
     <CardSurface card={card} isReversed>
@@ -22,7 +26,7 @@ const CardBack = ({ card, owner }) => {
       <View style={styles.fields}>
         <CardField {...fields.cardNumber} variant="monoLarge" />
         <View style={styles.row}>
-          <CardField {...fields.userId} style={styles.firstColumn} />
+          <CardField {...fields.userId} {...(isLongId && { variant: "caption", numberOfLines: 2 })} style={styles.firstColumn} />
           <CardField {...fields.phone} style={styles.secondColumn} />
         </View>
         <View style={styles.row}>

@@ -1,0 +1,113 @@
+import { useRef } from "react";
+import Check from "lucide-react-native/icons/check";
+import Lock from "lucide-react-native/icons/lock";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { maskCardNumber } from "@khazri/domain/cards";
+import colors from "@assets/colors";
+import spacing, { radii } from "@assets/spacing";
+import { sumBalances } from "@components/card/cardLists";
+import CardSurface from "@components/card/CardSurface";
+import CardText from "@components/card/CardText";
+import useCardTexts from "@components/card/useCardTexts";
+import ChipRow from "@components/ChipRow";
+import Icon from "@components/Icon";
+import Touchable from "@components/Touchable";
+import WindLines from "@components/WindLines";
+import useFormatters from "@hooks/useFormatters";
+
+const RING_WIDTH = 2;
+const RING_GAP = 2;
+
+/** The tile of the total has a card's shape, in the surface colours. */
+const TOTAL_COLORS = { gradientFrom: colors.border, gradientTo: colors.surface };
+
+const TileFace = ({ card, title, isSelected = false, balanceVariant = "figureSmall" }) => {
+  const { formatMoney } = useFormatters();
+
+  return (
+    <CardSurface card={card} radius={radii.input} style={styles.face}>
+      <WindLines opacity={0.14} />
+      <View style={styles.titleRow}>
+        <CardText variant="smallStrong" style={styles.title}>
+          {title}
+        </CardText>
+        {card.blocked && <Icon icon={Lock} size={16} color="danger" />}
+        {isSelected && <Icon icon={Check} size={16} color="white" strokeWidth={2.4} />}
+      </View>
+      <CardText variant={balanceVariant}>{formatMoney(card.balance)}</CardText>
+    </CardSurface>
+  );
+};
+
+/** Each card's balance. With several cards, the tiles also choose the card that filters the list. */
+const BalanceTiles = ({ cards, selectedCardId, onSelect }) => {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const { describeFront } = useCardTexts();
+  const rowRef = useRef(null);
+
+  if (cards.length === 1) {
+    const [card] = cards;
+    const title = `${t("cards.balance")}  ${maskCardNumber(card.cardNumber)}`;
+    return (
+      <View accessible aria-label={describeFront(card)}>
+        <TileFace card={card} title={title} balanceVariant="display" />
+      </View>
+    );
+  }
+
+  const total = { ...TOTAL_COLORS, balance: sumBalances(cards) };
+  const tiles = [
+    {
+      card: total,
+      title: t("history.allCards"),
+      label: `${t("history.allCards")}, ${formatMoney(total.balance)}`,
+    },
+    ...cards.map((card) => ({
+      card,
+      title: maskCardNumber(card.cardNumber),
+      label: describeFront(card),
+    })),
+  ];
+
+  // The screen can open on a card whose tile is beyond the screen's edge.
+  const revealTile = ({ nativeEvent }) =>
+    rowRef.current?.scrollTo({ x: nativeEvent.layout.x - 2 * spacing.gutter, animated: false });
+
+  return (
+    <ChipRow ref={rowRef}>
+      {tiles.map(({ card, title, label }) => {
+        const isSelected = card.id === selectedCardId;
+        return (
+          <Touchable
+            key={card.id ?? "total"}
+            label={label}
+            aria-selected={isSelected}
+            onPress={() => onSelect(card.id)}
+            onLayout={isSelected ? revealTile : undefined}
+            style={[styles.tile, isSelected && styles.selectedTile]}
+          >
+            <TileFace card={card} title={title} isSelected={isSelected} />
+          </Touchable>
+        );
+      })}
+    </ChipRow>
+  );
+};
+
+export default BalanceTiles;
+
+const styles = StyleSheet.create({
+  tile: {
+    minWidth: 148,
+    padding: RING_GAP,
+    borderRadius: radii.input + RING_GAP + RING_WIDTH,
+    borderWidth: RING_WIDTH,
+    borderColor: colors.transparent,
+  },
+  selectedTile: { borderColor: colors.accent },
+  face: { justifyContent: "space-between", gap: spacing.lg, padding: 14 },
+  titleRow: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  title: { flexGrow: 1 },
+});
