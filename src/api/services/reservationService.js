@@ -20,7 +20,10 @@ export const watchActiveReservations = ({ userId }, observer) =>
   );
 
 /** `status` and `paidCardId` narrow the list. */
-export const watchPastReservations = ({ userId, status, paidCardId, limit = PAGE_SIZE }, observer) =>
+export const watchPastReservations = (
+  { userId, status, paidCardId, limit = PAGE_SIZE },
+  observer,
+) =>
   watchQuery(
     buildQuery(
       "reservations",

@@ -12,7 +12,9 @@ const MAX_SHORT_ID_LENGTH = 12;
 const CardField = ({ label, value, style, ...valueProps }) => (
   <View style={style}>
     <CardText variant="caption">{label}</CardText>
-    <CardText variant="smallStrong" {...valueProps}>{value}</CardText>
+    <CardText variant="smallStrong" {...valueProps}>
+      {value}
+    </CardText>
   </View>
 );
 
@@ -26,7 +28,11 @@ const CardBack = ({ card, owner }) => {
       <View style={styles.fields}>
         <CardField {...fields.cardNumber} variant="monoLarge" />
         <View style={styles.row}>
-          <CardField {...fields.userId} {...(isLongId && { variant: "caption", numberOfLines: 2 })} style={styles.firstColumn} />
+          <CardField
+            {...fields.userId}
+            {...(isLongId && { variant: "caption", numberOfLines: 2 })}
+            style={styles.firstColumn}
+          />
           <CardField {...fields.phone} style={styles.secondColumn} />
         </View>
         <View style={styles.row}>

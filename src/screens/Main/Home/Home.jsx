@@ -1,6 +1,8 @@
 import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 import spacing from "@assets/spacing";
+import LatestAnnouncementBanner from "@components/announcement/LatestAnnouncementBanner";
+import QueueStatusRow from "@components/queue/QueueStatusRow";
 import Screen from "@components/Screen";
 import { selectIsAdmin } from "@redux/selectors";
 import AdminPanel from "./AdminPanel";
@@ -18,6 +20,8 @@ const Home = () => {
       <HomeCards />
       <QuickActions />
       <NextReservation />
+      <QueueStatusRow />
+      <LatestAnnouncementBanner />
     </Screen>
   );
 };

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 import AdminBadge from "@components/AdminBadge";
+import AnnouncementsButton from "@components/announcement/AnnouncementsButton";
 import OfflineTag from "@components/OfflineTag";
 import TabHeader from "@components/TabHeader";
 import useNow from "@hooks/useNow";
@@ -24,6 +25,7 @@ const HomeHeader = () => {
           <OfflineTag />
           {/* A narrow phone has room for one tag beside the name. */}
           {isAdmin && !isOffline && <AdminBadge />}
+          <AnnouncementsButton />
         </>
       }
     />

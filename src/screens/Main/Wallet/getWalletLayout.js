@@ -32,7 +32,8 @@ export const getWalletLayout = ({
 
   const stackHeight = (cardCount - 2) * STRIP_HEIGHT + MIN_LAST_CARD_HEIGHT + bottomInset;
   const stackTop = Math.max(cardHeight + panelHeight, viewportHeight - stackHeight);
-  const getStackedTop = (index) => stackTop + (index < openIndex ? index : index - 1) * STRIP_HEIGHT;
+  const getStackedTop = (index) =>
+    stackTop + (index < openIndex ? index : index - 1) * STRIP_HEIGHT;
   return {
     cardTops: indexes.map((index) => (index === openIndex ? 0 : getStackedTop(index))),
     panelTop: cardHeight,
