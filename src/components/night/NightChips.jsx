@@ -4,7 +4,7 @@ import Calendar from "lucide-react-native/icons/calendar";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
-import spacing from "@assets/spacing";
+import spacing, { radii } from "@assets/spacing";
 import useFormatters from "@hooks/useFormatters";
 import useItemLayouts from "@hooks/useItemLayouts";
 import useNow from "@hooks/useNow";
@@ -61,6 +61,7 @@ const NightChips = ({
             isSelected={date === selectedDate}
             onLayout={createLayoutHandler(date)}
             onPress={() => onSelect(date)}
+            style={styles.chip}
           />
         ))}
       </ChipRow>
@@ -86,5 +87,6 @@ export default NightChips;
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
-  chips: { flexGrow: 1, flexShrink: 1, flexBasis: 0 },
+  chips: { flexGrow: 1, flexShrink: 1, flexBasis: 0, borderRadius: radii.pill },
+  chip: { paddingHorizontal: spacing.md },
 });

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import spacing from "@assets/spacing";
@@ -14,6 +15,8 @@ const ClubMap = () => {
   const settingsResource = useResource("reservationSettings");
   const hallsResource = useResource("halls");
   const featuresResource = useResource("mapFeatures");
+  // Kept here, so that it outlasts the offline state.
+  const [pickedDate, setPickedDate] = useState(null);
 
   return (
     <Screen header={<VenueHeader settings={settingsResource.data} />} contentStyle={styles.content}>
@@ -29,7 +32,13 @@ const ClubMap = () => {
         }
       >
         {(settings, halls, features) => (
-          <NightBrowser settings={settings} halls={halls} features={features} />
+          <NightBrowser
+            settings={settings}
+            halls={halls}
+            features={features}
+            pickedDate={pickedDate}
+            onPickDate={setPickedDate}
+          />
         )}
       </ResourceView>
     </Screen>

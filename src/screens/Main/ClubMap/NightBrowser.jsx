@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { listAlternativeNights } from "@khazri/domain/nightAvailability";
 import { useIsFocused } from "@react-navigation/native";
 import CalendarOff from "lucide-react-native/icons/calendar-off";
@@ -9,11 +8,10 @@ import Notice from "@components/Notice";
 import StateMessage from "@components/StateMessage";
 import NightFloor from "./NightFloor";
 
-const NightBrowser = ({ settings, halls, features }) => {
+const NightBrowser = ({ settings, halls, features, pickedDate, onPickDate }) => {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
   const { dates, nights, marks } = useNightAvailability(settings, { isPaused: !isFocused });
-  const [pickedDate, setPickedDate] = useState(null);
 
   if (dates.length === 0) {
     return (
@@ -30,12 +28,7 @@ const NightBrowser = ({ settings, halls, features }) => {
 
   return (
     <>
-      <NightChips
-        dates={dates}
-        marks={marks}
-        selectedDate={businessDate}
-        onSelect={setPickedDate}
-      />
+      <NightChips dates={dates} marks={marks} selectedDate={businessDate} onSelect={onPickDate} />
       {!settings.mobileReservationEnabled && (
         <Notice isBoxed tone="warning" message={t("floor.bookingPaused")} />
       )}
@@ -45,7 +38,7 @@ const NightBrowser = ({ settings, halls, features }) => {
         settings={settings}
         halls={halls}
         features={features}
-        onSelectNight={setPickedDate}
+        onSelectNight={onPickDate}
       />
     </>
   );

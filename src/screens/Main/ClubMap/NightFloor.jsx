@@ -63,8 +63,8 @@ const NightFloor = ({
     return (
       <StateMessage
         icon={MoonStar}
-        title={t("floor.closedTitle")}
-        message={t("floor.closedMessage", { night })}
+        title={t("floor.closedTitle", { night })}
+        message={t("floor.closedMessage")}
         {...alternativeAction}
       />
     );
@@ -74,7 +74,7 @@ const NightFloor = ({
   }
   return (
     <>
-      {state === "closed" && <Notice isBoxed message={t("floor.closedMessage", { night })} />}
+      {state === "closed" && <Notice isBoxed message={t("floor.closedTitle", { night })} />}
       {state === "full" && floor.tables.length > 0 && (
         <Notice
           isBoxed

@@ -1,5 +1,6 @@
 import { formatOpeningHours } from "@khazri/domain/businessDate";
 import { useNavigation } from "@react-navigation/native";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Navigation from "lucide-react-native/icons/navigation";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
@@ -9,6 +10,7 @@ import typography from "@assets/typography";
 import AdminBadge from "@components/AdminBadge";
 import AppText from "@components/AppText";
 import Button from "@components/Button";
+import Icon from "@components/Icon";
 import IconButton from "@components/IconButton";
 import Touchable from "@components/Touchable";
 import useFormatters from "@hooks/useFormatters";
@@ -70,9 +72,10 @@ const VenueHeader = ({ settings }) => {
             onPress={() => navigation.navigate(routeNames.venue)}
             style={styles.address}
           >
-            <AppText variant="small" color="textMuted">
+            <AppText variant="small" color="textMuted" style={styles.summary}>
               {summary}
             </AppText>
+            <Icon icon={ChevronRight} size={14} color="textMuted" />
           </Touchable>
         )}
       </View>
@@ -95,5 +98,11 @@ const styles = StyleSheet.create({
   texts: { flex: 1, minHeight: sizes.touchTarget, justifyContent: "center" },
   titleRow: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
   // The line of text is shorter than a touch target, so the target extends over the title.
-  address: { marginTop: -ADDRESS_OVERLAP, paddingTop: ADDRESS_OVERLAP },
+  address: {
+    flexDirection: "row",
+    alignItems: "center",
+    marginTop: -ADDRESS_OVERLAP,
+    paddingTop: ADDRESS_OVERLAP,
+  },
+  summary: { flexShrink: 1 },
 });
