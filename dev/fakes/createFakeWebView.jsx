@@ -7,7 +7,9 @@ export const createFakeWebView = () => {
   const requestedUrls = [];
 
   const FakeWebView = ({ url, onLoad, onError, style }) => {
-    const reportResult = useEffectEvent(() => (navigator.onLine === false ? onError() : onLoad()));
+    const reportResult = useEffectEvent(() =>
+      window.navigator?.onLine === false ? onError() : onLoad(),
+    );
 
     useEffect(() => {
       requestedUrls.push(url);

@@ -1,0 +1,59 @@
+import { RESERVATION_IDS } from "../../dev/seed/seedIds";
+import { getNightDate } from "../../dev/seed/seedTimes";
+import { findDocuments, openApp, openClubAllDay, readDocument, signIn } from "./support";
+
+const getButton = (page, name) => page.getByRole("button", { name, exact: true });
+
+const getTable = (page, description) =>
+  page.getByRole("button", { name: new RegExp(`^${description},`) });
+
+const openNightMap = async () => {
+  await openClubAllDay();
+  const { page } = await openApp();
+  await signIn(page, "door");
+  await page.getByRole("button", { name: /^ADMINAREA/ }).click();
+  await getButton(page, "MAPBUTTON").click();
+  return page;
+};
+
+test("an admin blocks a table for tonight", async () => {
+  const page = await openNightMap();
+
+  await getTable(page, "T12, free").click();
+  await getButton(page, "Block for this night").click();
+
+  await expect(getTable(page, "T12, unavailable")).toBeVisible();
+  expect(await readDocument(`tableAvailability/${getNightDate(Date.now(), 0)}_T12`)).toMatchObject({
+    status: "unavailable",
+    isBlocked: true,
+  });
+});
+
+test("an admin moves a party to another table", async () => {
+  const page = await openNightMap();
+
+  await getTable(page, "T3, reserved, Nigar Əliyeva").click();
+  await getButton(page, "Move to another table").click();
+  await expect(page.getByRole("heading", { name: "Pick the new table" })).toBeVisible();
+  await getTable(page, "T12, free").click();
+  await getButton(page, "Move to T12").click();
+
+  await expect(getTable(page, "T12, reserved, Nigar Əliyeva")).toBeVisible();
+  await expect(getTable(page, "T3, free")).toBeVisible();
+  const reservation = await readDocument(`reservations/${RESERVATION_IDS.tonightConfirmed}`);
+  expect(reservation.tableId).toBe("T12");
+});
+
+test("an admin seats a walk-in", async () => {
+  const page = await openNightMap();
+
+  await getTable(page, "T12, free").click();
+  await getButton(page, "Seat a walk-in").click();
+  await page.getByRole("textbox", { name: "Guest’s name" }).fill("Emil Rzayev");
+  await getButton(page, "Seat at T12").click();
+
+  await expect(getTable(page, "T12, reserved, Emil Rzayev")).toBeVisible();
+  expect(await findDocuments("reservations", { guestName: "Emil Rzayev" })).toMatchObject([
+    { tableId: "T12", status: "seated", guests: 2, userId: null },
+  ]);
+});
