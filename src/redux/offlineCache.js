@@ -37,7 +37,11 @@ const SLICE_SCHEMAS = {
     activeReservations: cachedListSchema,
     pastReservations: cachedListSchema,
   }),
-  booking: v.looseObject({}),
+  booking: v.object({
+    pendingRequest: v.nullable(
+      v.looseObject({ clientRequestId: v.string(), tableId: v.string(), startAt: v.number() }),
+    ),
+  }),
   notifications: v.object({ isPromptDismissed: v.boolean() }),
 };
 
