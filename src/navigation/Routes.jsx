@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useEffect, useLayoutEffect } from "react";
 import { useSelector, useStore } from "react-redux";
 import colors from "@assets/colors";
+import BookingRecovery from "@components/booking/BookingRecovery";
 import useAdapters from "@hooks/useAdapters";
 import i18n from "@i18n/i18n";
 import {
@@ -60,6 +61,7 @@ const Routes = () => {
           ))}
         </Stack.Group>
       </Stack.Navigator>
+      <BookingRecovery />
     </NavigationContainer>
   );
 };

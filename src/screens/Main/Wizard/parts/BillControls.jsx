@@ -1,0 +1,83 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import * as v from "valibot";
+import { createMoneyInputSchema } from "@khazri/domain/money";
+import Button from "@components/Button";
+import Divider from "@components/Divider";
+import FormTextField from "@components/FormTextField";
+import ListRow from "@components/ListRow";
+import Sheet from "@components/Sheet";
+import Surface from "@components/Surface";
+import ToggleRow from "@components/ToggleRow";
+import useFormatters from "@hooks/useFormatters";
+import useSchemaForm from "@hooks/useSchemaForm";
+import { billAdjusted } from "../draftReducer";
+import { useWizard } from "../WizardContext";
+
+const discountSchema = v.object({ discount: createMoneyInputSchema() });
+
+/** A manager's service-charge switch and discount. */
+const BillControls = () => {
+  const { t } = useTranslation();
+  const { formatAmount, formatMoney } = useFormatters();
+  const { draft, dispatch, submission } = useWizard();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const form = useSchemaForm(discountSchema, { discount: "" });
+  const hasDiscount = draft.discount > 0;
+
+  const openSheet = () => {
+    form.reset({ discount: hasDiscount ? formatAmount(draft.discount) : "" });
+    setIsSheetVisible(true);
+  };
+
+  const applyDiscount = ({ discount }) => {
+    dispatch(billAdjusted({ discount }));
+    setIsSheetVisible(false);
+  };
+
+  return (
+    <Surface isList>
+      <ToggleRow
+        label={t("wizard.bill.cancelService")}
+        value={draft.serviceChargeCancelled}
+        isDisabled={submission.isLocked}
+        onChange={(serviceChargeCancelled) => dispatch(billAdjusted({ serviceChargeCancelled }))}
+      />
+      <Divider />
+      <ListRow
+        title={t("wizard.bill.discount")}
+        value={hasDiscount ? formatMoney(draft.discount) : t("wizard.bill.noDiscount")}
+        isDisabled={submission.isLocked}
+        onPress={openSheet}
+      />
+      <Sheet
+        isVisible={isSheetVisible}
+        title={t("wizard.bill.discount")}
+        onClose={() => setIsSheetVisible(false)}
+        footer={
+          <>
+            <Button label={t("wizard.bill.apply")} onPress={form.handleSubmit(applyDiscount)} />
+            {hasDiscount && (
+              <Button
+                label={t("wizard.bill.removeDiscount")}
+                variant="secondary"
+                onPress={() => applyDiscount({ discount: 0 })}
+              />
+            )}
+          </>
+        }
+      >
+        <FormTextField
+          form={form}
+          name="discount"
+          label={t("wizard.bill.amount")}
+          suffix="₼"
+          inputMode="decimal"
+          onSubmitEditing={form.handleSubmit(applyDiscount)}
+        />
+      </Sheet>
+    </Surface>
+  );
+};
+
+export default BillControls;

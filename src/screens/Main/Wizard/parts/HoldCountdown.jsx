@@ -1,0 +1,38 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { HOLD_DURATION_MS } from "@khazri/domain/tableStatus";
+import AppText from "@components/AppText";
+import useNow from "@hooks/useNow";
+
+const SECOND_MS = 1000;
+const WARNING_SECONDS = 60;
+
+const formatCountdown = (seconds) =>
+  `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, "0")}`;
+
+/** It keeps its own clock, so that only this line renders every second. */
+const HoldCountdown = ({ tableLabel, expiresAt, align }) => {
+  const { t } = useTranslation();
+  const remainingMs = Math.min(expiresAt - useNow(SECOND_MS), HOLD_DURATION_MS);
+  const seconds = Math.ceil(remainingMs / SECOND_MS);
+  const isEnding = seconds > 0 && seconds <= WARNING_SECONDS;
+
+  return (
+    <AppText
+      variant="small"
+      color={isEnding ? "warning" : "textMuted"}
+      align={align}
+      style={styles.text}
+    >
+      {seconds > 0
+        ? t("wizard.hold.active", { table: tableLabel, time: formatCountdown(seconds) })
+        : t("wizard.hold.lapsed")}
+    </AppText>
+  );
+};
+
+export default HoldCountdown;
+
+const styles = StyleSheet.create({
+  text: { fontVariant: ["tabular-nums"] },
+});
