@@ -1,6 +1,13 @@
 import { RESERVATION_IDS } from "../../dev/seed/seedIds";
 import { getNightDate } from "../../dev/seed/seedTimes";
-import { findDocuments, openApp, openClubAllDay, readDocument, signIn } from "./support";
+import {
+  createTranslator,
+  findDocuments,
+  openApp,
+  openClubAllDay,
+  readDocument,
+  signIn,
+} from "./support";
 
 const getButton = (page, name) => page.getByRole("button", { name, exact: true });
 
@@ -11,8 +18,8 @@ const openNightMap = async () => {
   await openClubAllDay();
   const { page } = await openApp();
   await signIn(page, "door");
-  await page.getByRole("button", { name: /^ADMINAREA/ }).click();
-  await getButton(page, "MAPBUTTON").click();
+  await page.getByRole("button", { name: /^Admin area/ }).click();
+  await getButton(page, createTranslator("en")("night.bar.map")).click();
   return page;
 };
 

@@ -28,11 +28,9 @@ export default [
   {
     name: "guest",
     username: "leyla",
-    prepare: ({ openClubAllDay }) => openClubAllDay(),
     run: async (context) => {
-      const { page, app, t, capture, updateSettings } = context;
+      const { page, app, t, capture } = context;
       await openMap(context);
-      await updateSettings({ openHour: 22, closeHour: 4 });
       await getTable(page, "T12").waitFor();
       await capture("map-main");
       await showHall(page, 1);
@@ -41,7 +39,6 @@ export default [
       await capture("map-lounge");
       await showHall(page, 0);
       await pressButton(page, t("floor.showList"));
-      await getTable(page, "T2").click();
       await capture("map-list");
 
       await page.getByRole("link", { name: /22:00/ }).click();
@@ -77,6 +74,16 @@ export default [
       await page.getByRole("button", { name: t("floor.showNight", { night: "" }).trim() }).click();
       await capture("map-loading");
       app.restoreBackend();
+    },
+  },
+  {
+    name: "admin",
+    username: "manager",
+    prepare: ({ updateSettings }) => updateSettings({ mobileReservationEnabled: false }),
+    run: async (context) => {
+      await openMap(context);
+      await getTable(context.page, "T12").waitFor();
+      await context.capture("map-admin-booking-off");
     },
   },
 ];

@@ -1,5 +1,4 @@
 import { listBookableDates } from "@khazri/domain/bookingRules";
-import { getBusinessDate } from "@khazri/domain/businessDate";
 import { listNights } from "@khazri/domain/nightAvailability";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
@@ -7,9 +6,10 @@ import useNow from "@hooks/useNow";
 import useResource from "@hooks/useResource";
 import { selectIsAdmin } from "@redux/selectors";
 import { NIGHT_STATE_TONES } from "./nightStateTones";
+import useUpcomingAvailability from "./useUpcomingAvailability";
 
 /**
- * Returns the nights that the user may book, and how full each is. One listener serves every caller.
+ * Returns the nights that the user may book, and how full each is.
  *
  * @returns {{ dates: string[], nights: object[], marks: Record<string, { tone: string, label: string }> }}
  *   Until the availability arrives, `nights` holds only the closed ones. An open night has no mark.
@@ -19,11 +19,7 @@ const useNightAvailability = (settings, { partySize, ownHoldId, isPaused } = {})
   const now = useNow();
   const isAdmin = useSelector(selectIsAdmin);
   const { data: tables } = useResource("tables");
-  const { data: availability } = useResource(
-    "upcomingAvailability",
-    { firstDate: getBusinessDate(now) },
-    { isPaused },
-  );
+  const availability = useUpcomingAvailability({ isPaused });
 
   const dates = listBookableDates({ settings, now, isAdmin });
   const isLoaded = Boolean(tables && availability);

@@ -8,6 +8,7 @@ import {
   buildReservation,
   buildSettings,
   buildTable,
+  NOW,
   parseBakuTime,
 } from "@tests/app/support/builders";
 import { FAILED, LOADING, renderScreen } from "@tests/app/support/renderScreen";
@@ -69,6 +70,15 @@ describe("tables", () => {
       name: "ReservationDetail",
       params: { reservationId: "reservation-1" },
     });
+  });
+
+  test("a released hold frees its table before the next poll", async () => {
+    const availability = [
+      buildAvailability("T12", { status: "held", holdId: "hold-1", expiresAt: NOW + 60000 }),
+    ];
+    const { deliverResource } = await renderMap({ availability });
+    await deliverResource(UPCOMING_KEY, []);
+    expect(getButton(/^T12, free/)).toBeOnTheScreen();
   });
 
   test("the hall's free tables are counted", async () => {

@@ -1,6 +1,6 @@
 import { listNights } from "@khazri/domain/nightAvailability";
 import { getTableConflictError } from "@khazri/domain/tableStatus";
-import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import Check from "lucide-react-native/icons/check";
 import MoonStar from "lucide-react-native/icons/moon-star";
 import { useTranslation } from "react-i18next";
@@ -14,10 +14,8 @@ import useNow from "@hooks/useNow";
 import useResource from "@hooks/useResource";
 import routeNames from "@navigation/routeNames";
 import { selectIsAdmin } from "@redux/selectors";
+import usePolledFloor from "./usePolledFloor";
 
-const EMPTY_FLOOR = { tables: [], availability: [] };
-
-/** One night's tables, polled while the screen is focused. */
 const NightFloor = ({
   businessDate,
   alternativeDate,
@@ -29,15 +27,10 @@ const NightFloor = ({
   const { t } = useTranslation();
   const { formatNight } = useFormatters();
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const isAdmin = useSelector(selectIsAdmin);
   const now = useNow();
   const { data: activeReservations = [] } = useResource("activeReservations");
-  const { data: floor = EMPTY_FLOOR, status: floorStatus } = useResource(
-    "polledFloor",
-    { businessDate },
-    { isPaused: !isFocused },
-  );
+  const { status: floorStatus, ...floor } = usePolledFloor(businessDate);
 
   const [{ state }] = listNights({ businessDates: [businessDate], ...floor, settings, now });
   const ownReservations = activeReservations.filter((item) => item.businessDate === businessDate);
