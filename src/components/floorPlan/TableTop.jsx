@@ -3,7 +3,7 @@ import { Defs, Line, Pattern, Rect } from "react-native-svg";
 
 const STROKE_WIDTH = 1.5;
 const CORNER_RADIUS = 12;
-const HATCH_PITCH = 5;
+const HATCH_PITCH = 7;
 
 /** The SVG shapes of a table's top in a look of tableLooks, from the origin to `width`, `height`. */
 const TableTop = ({ width, height, isRound, look }) => {
@@ -35,7 +35,14 @@ const TableTop = ({ width, height, isRound, look }) => {
               height={HATCH_PITCH}
               patternUnits="userSpaceOnUse"
             >
-              <Line x1={0} y1={HATCH_PITCH} x2={HATCH_PITCH} y2={0} stroke={look.hatchColor} />
+              <Line
+                x1={0}
+                y1={HATCH_PITCH}
+                x2={HATCH_PITCH}
+                y2={0}
+                stroke={look.hatchColor}
+                strokeWidth={STROKE_WIDTH}
+              />
             </Pattern>
           </Defs>
           <Rect {...outline} fill={`url(#${patternId})`} />

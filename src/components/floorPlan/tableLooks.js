@@ -36,7 +36,7 @@ const STATUS_LOOKS = {
     ...RESERVED_LOOK,
     fill: colors.sheet,
     stroke: withOpacity(colors.textMuted, 0.45),
-    hatchColor: IDLE_SEAT_COLOR,
+    hatchColor: withOpacity(colors.textMuted, 0.34),
   },
 };
 

@@ -13,9 +13,6 @@ import ChipRow from "../ChipRow";
 import IconButton from "../IconButton";
 import NightCalendarSheet from "./NightCalendarSheet";
 
-/** How much of the earlier chips stays in view after scrolling to the selected one. */
-const SCROLL_MARGIN = 100;
-
 /**
  * A row of nights with a calendar button. `minDate` and `maxDate` bound the calendar, and default
  * to the ends of `dates`; a date picked outside `dates` gets a chip while it is selected.
@@ -35,14 +32,16 @@ const NightChips = ({
   const isMotionReduced = useReducedMotion();
   const [layouts, createLayoutHandler] = useItemLayouts();
   const [isCalendarVisible, setIsCalendarVisible] = useState(false);
-  const selectedX = layouts[selectedDate]?.x ?? 0;
+  const [rowWidth, setRowWidth] = useState(0);
+  const { x = 0, width = 0 } = layouts[selectedDate] ?? {};
+  const centeredOffset = rowWidth > 0 ? Math.max(x + (width - rowWidth) / 2, 0) : 0;
 
   useEffect(() => {
     rowRef.current.scrollTo({
-      x: Math.max(selectedX - SCROLL_MARGIN, 0),
+      x: centeredOffset,
       animated: !isMotionReduced,
     });
-  }, [selectedX, isMotionReduced]);
+  }, [centeredOffset, isMotionReduced]);
 
   const formatChipLabel = (date) => {
     const { weekday, day } = getNightParts(date);
@@ -52,7 +51,12 @@ const NightChips = ({
 
   return (
     <View style={styles.row}>
-      <ChipRow ref={rowRef} isFullBleed={false} style={styles.chips}>
+      <ChipRow
+        ref={rowRef}
+        isFullBleed={false}
+        onLayout={(event) => setRowWidth(event.nativeEvent.layout.width)}
+        style={styles.chips}
+      >
         {[...new Set([...dates, selectedDate])].sort().map((date) => (
           <Chip
             key={date}

@@ -146,7 +146,7 @@ describe("nights", () => {
 describe("header", () => {
   test("the address and hours open the venue", async () => {
     const { user, getCurrentRoute } = await renderMap();
-    await user.press(screen.getByRole("link", { name: "Neftçilər prospekti · 22:00–04:00" }));
+    await user.press(screen.getByRole("link", { name: "Neftçilər prospekti, 22:00–04:00" }));
     expect(getCurrentRoute().name).toBe("Venue");
   });
 

@@ -1,6 +1,6 @@
 import { formatOpeningHours } from "@khazri/domain/businessDate";
 import { useNavigation } from "@react-navigation/native";
-import ChevronRight from "lucide-react-native/icons/chevron-right";
+import Clock from "lucide-react-native/icons/clock";
 import Navigation from "lucide-react-native/icons/navigation";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
@@ -49,12 +49,8 @@ const VenueHeader = ({ settings }) => {
   const isAdmin = useSelector(selectIsAdmin);
   const { data: venue } = useResource("venue");
 
-  const summary = [
-    venue && removeCity(translateField(venue, "address")),
-    settings && formatOpeningHours(settings),
-  ]
-    .filter(Boolean)
-    .join(" · ");
+  const street = venue && removeCity(translateField(venue, "address"));
+  const hours = settings ? formatOpeningHours(settings) : "";
 
   return (
     <View style={styles.header}>
@@ -68,14 +64,20 @@ const VenueHeader = ({ settings }) => {
         {venue && (
           <Touchable
             role="link"
-            label={summary}
+            label={`${street}, ${hours}`}
             onPress={() => navigation.navigate(routeNames.venue)}
             style={styles.address}
           >
-            <AppText variant="small" color="textMuted" style={styles.summary}>
-              {summary}
+            {/* Two texts, so that a narrow screen wraps between them and not inside the hours. */}
+            <AppText variant="small" color="accent">
+              {street}
             </AppText>
-            <Icon icon={ChevronRight} size={14} color="textMuted" />
+            <View style={styles.hours}>
+              <Icon icon={Clock} size={12} color="textMuted" />
+              <AppText variant="small" color="textMuted">
+                {hours}
+              </AppText>
+            </View>
           </Touchable>
         )}
       </View>
@@ -100,9 +102,10 @@ const styles = StyleSheet.create({
   // The line of text is shorter than a touch target, so the target extends over the title.
   address: {
     flexDirection: "row",
-    alignItems: "center",
+    flexWrap: "wrap",
+    columnGap: spacing.sm,
     marginTop: -ADDRESS_OVERLAP,
     paddingTop: ADDRESS_OVERLAP,
   },
-  summary: { flexShrink: 1 },
+  hours: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
 });
