@@ -16,7 +16,9 @@ const createFirestorePushGateway = () => {
     let latestSentAt = null;
     const deliverNewAnnouncements = (announcements) => {
       if (latestSentAt !== null && isEnabled) {
-        for (const announcement of announcements.filter(({ sentAt }) => sentAt > latestSentAt)) {
+        const newAnnouncements = announcements.filter(({ sentAt }) => sentAt > latestSentAt);
+        // Oldest first, so that the newest ends on top of the notification list.
+        for (const announcement of newAnnouncements.reverse()) {
           handlers.forEach((handler) => handler(announcement));
         }
       }

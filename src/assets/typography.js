@@ -13,6 +13,7 @@ export const maxFontScales = { display: 1.3, text: 2 };
 
 const typography = {
   hero: { fontFamily: fonts.display, fontSize: 88, lineHeight: 104 },
+  clock: { fontFamily: fonts.display, fontSize: 44, lineHeight: 64 },
   display: { fontFamily: fonts.display, fontSize: 28, lineHeight: 36 },
   title: { fontFamily: fonts.display, fontSize: 22, lineHeight: 30 },
   heading: { fontFamily: fonts.display, fontSize: 18, lineHeight: 26 },

@@ -1,11 +1,17 @@
-import { DarkTheme, NavigationContainer } from "@react-navigation/native";
+import {
+  DarkTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useEffect, useLayoutEffect } from "react";
 import { useSelector, useStore } from "react-redux";
 import colors from "@assets/colors";
 import BookingRecovery from "@components/booking/BookingRecovery";
+import QueueCallHost from "@components/queue/QueueCallHost";
 import useAdapters from "@hooks/useAdapters";
 import i18n from "@i18n/i18n";
+import startNotifications from "@redux/notifications/startNotifications";
 import {
   selectIsAdmin,
   selectIsSignedIn,
@@ -20,6 +26,7 @@ import {
   SIGNED_OUT_ROUTES,
   TEMPORARY_PASSWORD_ROUTES,
 } from "./stackRoutes";
+import useDeepLinks from "./useDeepLinks";
 
 const Stack = createNativeStackNavigator();
 
@@ -40,29 +47,38 @@ const selectRoutes = (state) => {
 
 const Routes = () => {
   const store = useStore();
-  const { launchScreen } = useAdapters();
+  const adapters = useAdapters();
+  const navigationRef = useNavigationContainerRef();
   const routes = useSelector(selectRoutes);
   const userId = useSelector(selectUserId);
   const language = useSelector(selectLanguage);
 
   useEffect(() => startSubscriptions(store), [store]);
+  useEffect(() => startNotifications(store, adapters), [store, adapters]);
+  useDeepLinks(navigationRef);
 
   useLayoutEffect(() => {
     i18n.changeLanguage(language);
   }, [language]);
 
   return (
-    <NavigationContainer theme={NAVIGATION_THEME} onReady={() => launchScreen.hide()}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {/* The key closes the last user's screens when the user changes. */}
-        <Stack.Group navigationKey={userId ?? "signedOut"}>
-          {routes.map((route) => (
-            <Stack.Screen key={route.name} {...route} />
-          ))}
-        </Stack.Group>
-      </Stack.Navigator>
-      <BookingRecovery />
-    </NavigationContainer>
+    <QueueCallHost>
+      <NavigationContainer
+        ref={navigationRef}
+        theme={NAVIGATION_THEME}
+        onReady={() => adapters.launchScreen.hide()}
+      >
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          {/* The key closes the last user's screens when the user changes. */}
+          <Stack.Group navigationKey={userId ?? "signedOut"}>
+            {routes.map((route) => (
+              <Stack.Screen key={route.name} {...route} />
+            ))}
+          </Stack.Group>
+        </Stack.Navigator>
+        <BookingRecovery />
+      </NavigationContainer>
+    </QueueCallHost>
   );
 };
 

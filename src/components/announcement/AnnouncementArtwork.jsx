@@ -8,13 +8,13 @@ import WindLines from "../WindLines";
  * Fills its parent with the image at `imageUrl`. The brand's gradient and `children` lie beneath
  * it, and show while it loads, if it fails, or if there is none.
  */
-const AnnouncementArtwork = ({ imageUrl, children }) => {
+const AnnouncementArtwork = ({ imageUrl, colors = gradients.banner, children }) => {
   const { Gradient } = useAdapters();
   const [failedUrl, setFailedUrl] = useState(null);
 
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.artwork]}>
-      <Gradient colors={gradients.banner} style={StyleSheet.absoluteFill} />
+      <Gradient colors={colors} style={StyleSheet.absoluteFill} />
       <WindLines />
       {children}
       {Boolean(imageUrl) && imageUrl !== failedUrl && (

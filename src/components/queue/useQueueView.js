@@ -1,10 +1,8 @@
 import { getBusinessDate } from "@khazri/domain/businessDate";
 import useConnection from "@hooks/useConnection";
-import useNow from "@hooks/useNow";
 import useResource from "@hooks/useResource";
 import { getQueueView } from "./queueView";
-
-const CALL_TICK_MS = 1000;
+import useQueueClock from "./useQueueClock";
 
 /** The phases that follow from the clock, and so stay true without a connection. */
 const OFFLINE_PHASES = ["called", "closed"];
@@ -19,7 +17,7 @@ const useQueueView = () => {
   const { isOffline } = useConnection();
   const settings = useResource("reservationSettings");
   const queueEntry = useResource("latestQueueEntry");
-  const now = useNow(queueEntry.data?.state === "called" ? CALL_TICK_MS : undefined);
+  const now = useQueueClock(queueEntry.data);
   const waitingEntryIds = useResource("waitingEntryIds", { businessDate: getBusinessDate(now) });
 
   const statuses = [settings, queueEntry, waitingEntryIds].map(({ status }) => status);

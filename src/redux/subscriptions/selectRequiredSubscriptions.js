@@ -7,7 +7,7 @@ const RESIDENT_REQUESTS = Object.entries(resourceDefinitions)
   .map(([name]) => ({ key: name, name }));
 
 /** Changes whenever the rules may answer differently, which restarts every private listener. */
-const selectCredentialId = (state) => {
+export const selectCredentialId = (state) => {
   const { isSignedIn, userId, signedInAt, roleClaim } = state.session;
   return isSignedIn
     ? [userId, signedInAt, roleClaim, selectMustChangePassword(state)].join()

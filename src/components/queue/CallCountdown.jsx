@@ -1,0 +1,84 @@
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from "react-native-reanimated";
+import { getCallExpiryTime, QUEUE_CALL_TIMEOUT_MS } from "@khazri/domain/queueRules";
+import colors from "@assets/colors";
+import motion from "@assets/motion";
+import { radii } from "@assets/spacing";
+import AppText from "../AppText";
+import QueueRing from "./QueueRing";
+import useQueueClock from "./useQueueClock";
+
+const REPEAT_FOREVER = -1;
+/** The scale that each halo reaches at the peak of a pulse. */
+const HALO_SCALES = [1.16, 1.36];
+
+const formatCountdown = (durationMs) => {
+  const seconds = Math.ceil(durationMs / 1000);
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, "0")}`;
+};
+
+const Halo = ({ color, peakScale }) => {
+  const scale = useSharedValue(1);
+  const pulseStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.value }] }));
+
+  useEffect(() => {
+    scale.value = withRepeat(withTiming(peakScale, motion.pulse), REPEAT_FOREVER, true);
+  }, [scale, peakScale]);
+
+  return (
+    <Animated.View
+      style={[StyleSheet.absoluteFill, styles.halo, { backgroundColor: color }, pulseStyle]}
+    />
+  );
+};
+
+/** The time left to answer a call, in a pulsing ring. `haloColor` is a colour value. */
+const CallCountdown = ({ queueEntry, haloColor }) => {
+  const { t } = useTranslation();
+  const now = useQueueClock(queueEntry);
+  // The clock offset is inexact by a few seconds, so the difference can leave the call's range.
+  const remainingMs = Math.min(
+    Math.max(getCallExpiryTime(queueEntry) - now, 0),
+    QUEUE_CALL_TIMEOUT_MS,
+  );
+
+  return (
+    <View style={styles.countdown}>
+      {HALO_SCALES.map((peakScale) => (
+        <Halo key={peakScale} color={haloColor} peakScale={peakScale} />
+      ))}
+      <QueueRing
+        role="timer"
+        progress={remainingMs / QUEUE_CALL_TIMEOUT_MS}
+        color="success"
+        style={styles.ring}
+      >
+        <AppText variant="overline" color="textMuted">
+          {t("queue.called.timeLeft")}
+        </AppText>
+        <AppText variant="clock" allowFontScaling={false} style={styles.time}>
+          {formatCountdown(remainingMs)}
+        </AppText>
+        <AppText color="textMuted" numberOfLines={1}>
+          {t("common.guestCount", { count: queueEntry.guestCount })}
+        </AppText>
+      </QueueRing>
+    </View>
+  );
+};
+
+export default CallCountdown;
+
+const styles = StyleSheet.create({
+  countdown: { alignSelf: "center" },
+  halo: { borderRadius: radii.pill, pointerEvents: "none" },
+  ring: { backgroundColor: colors.background },
+  time: { fontVariant: ["tabular-nums"] },
+});

@@ -1,0 +1,38 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import spacing, { radii, sizes } from "@assets/spacing";
+import { RING_DIAMETER } from "@components/queue/QueueRing";
+import Skeleton from "@components/Skeleton";
+import Centered from "./Centered";
+
+const TILE_HEIGHT = 108;
+
+const QueueSkeleton = () => {
+  const { t } = useTranslation();
+
+  return (
+    <View accessible role="progressbar" aria-label={t("ui.loading")} style={styles.skeleton}>
+      <Centered>
+        <Skeleton
+          width={RING_DIAMETER}
+          height={RING_DIAMETER}
+          radius={radii.pill}
+          style={styles.ring}
+        />
+      </Centered>
+      <View style={styles.tiles}>
+        <Skeleton width="48%" height={TILE_HEIGHT} radius={radii.card} />
+        <Skeleton width="48%" height={TILE_HEIGHT} radius={radii.card} />
+      </View>
+      <Skeleton height={sizes.control} radius={radii.pill} />
+    </View>
+  );
+};
+
+export default QueueSkeleton;
+
+const styles = StyleSheet.create({
+  skeleton: { flexGrow: 1, gap: spacing.lg },
+  ring: { alignSelf: "center" },
+  tiles: { flexDirection: "row", justifyContent: "space-between" },
+});
