@@ -8,6 +8,7 @@ import Surface from "@components/Surface";
 import WindLines from "@components/WindLines";
 import Centered from "./Centered";
 import JoinButton from "./JoinButton";
+import QueueLine from "./QueueLine";
 import QueueTiles from "./QueueTiles";
 
 const DEFAULT_GUEST_COUNT = 2;
@@ -20,11 +21,14 @@ const JoinForm = ({ view: { position, waitMinutes, maxGuestCount } }) => {
   return (
     <>
       <Centered>
+        <QueueLine waitingCount={waitingCount} />
         <View style={styles.introduction}>
-          <AppText role="heading" variant="display">
+          <AppText role="heading" variant="title" align="center">
             {t("queue.join.title")}
           </AppText>
-          <AppText color="textMuted">{t("queue.join.message")}</AppText>
+          <AppText color="textMuted" align="center">
+            {t("queue.join.message")}
+          </AppText>
         </View>
       </Centered>
       <QueueTiles
@@ -59,6 +63,6 @@ const JoinForm = ({ view: { position, waitMinutes, maxGuestCount } }) => {
 export default JoinForm;
 
 const styles = StyleSheet.create({
-  introduction: { gap: spacing.sm },
+  introduction: { gap: spacing.xs, paddingHorizontal: spacing.md },
   party: { gap: spacing.lg, paddingVertical: spacing.xl, overflow: "hidden" },
 });

@@ -1,0 +1,66 @@
+import { getBusinessDate } from "@khazri/domain/businessDate";
+
+const getButton = (page, name) => page.getByRole("button", { name, exact: true });
+
+const openQueue = (page, t) => page.getByRole("tab", { name: t("common.tabs.queue") }).click();
+
+const waitForHeading = (page, name) => page.getByRole("heading", { name }).waitFor();
+
+export default [
+  {
+    name: "phases",
+    username: "leyla",
+    prepare: ({ openClubAllDay }) => openClubAllDay(),
+    run: async ({ page, app, t, capture, database, findDocuments, callFunctionAs }) => {
+      await openQueue(page, t);
+      await waitForHeading(page, t("queue.join.title"));
+      await capture("queue-not-joined");
+
+      await getButton(page, t("queue.join.action")).click();
+      await page.getByText(t("queue.waiting.keepOpen")).waitFor();
+      await capture("queue-waiting-permission-prompt");
+      await getButton(page, t("notifications.prompt.dismiss")).click();
+      await capture("queue-waiting");
+
+      await getButton(page, t("queue.leave.action")).click();
+      await capture("queue-leave");
+      await getButton(page, t("queue.leave.cancel")).click();
+
+      await app.goOffline();
+      await capture("queue-waiting-offline");
+      await app.goOnline();
+
+      const [{ id: queueEntryId }] = await findDocuments("queueEntries", { userId: "leyla" });
+      await callFunctionAs("manager", "callQueueEntry", { queueEntryId });
+      await waitForHeading(page, t("queue.called.title"));
+      await capture("queue-call-alert");
+      await getButton(page, t("queue.called.acknowledge")).click();
+      await capture("queue-called");
+
+      await database.doc(`queueEntries/${queueEntryId}`).update({ state: "expired" });
+      await waitForHeading(page, t("queue.expired.title"));
+      await capture("queue-expired");
+
+      await callFunctionAs("manager", "admitQueueEntry", { queueEntryId, tableId: "T12" });
+      await waitForHeading(page, t("queue.admitted.title"));
+      await capture("queue-admitted");
+    },
+  },
+  {
+    name: "unavailable",
+    username: "leyla",
+    prepare: ({ updateSettings }) => updateSettings({ closedDates: [getBusinessDate(Date.now())] }),
+    run: async ({ page, app, t, capture }) => {
+      await openQueue(page, t);
+      await waitForHeading(page, t("queue.closed.title"));
+      await capture("queue-closed");
+
+      await app.stallBackend();
+      await app.relaunch();
+      await openQueue(page, t);
+      await capture("queue-loading");
+      await waitForHeading(page, t("common.offlineTitle"));
+      await capture("queue-offline");
+    },
+  },
+];
