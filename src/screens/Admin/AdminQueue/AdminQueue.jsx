@@ -1,3 +1,78 @@
-const AdminQueue = () => null;
+import { useState } from "react";
+import UserPlus from "lucide-react-native/icons/user-plus";
+import { useTranslation } from "react-i18next";
+import { getBusinessDate } from "@khazri/domain/businessDate";
+import AdminBadge from "@components/AdminBadge";
+import BottomBar from "@components/BottomBar";
+import Button from "@components/Button";
+import ListSkeleton from "@components/ListSkeleton";
+import OfflineNotice from "@components/OfflineNotice";
+import OfflineTag from "@components/OfflineTag";
+import ResourceView from "@components/ResourceView";
+import Screen from "@components/Screen";
+import ScreenHeader from "@components/ScreenHeader";
+import useConnection from "@hooks/useConnection";
+import useNow from "@hooks/useNow";
+import useResource from "@hooks/useResource";
+import QueueList from "./QueueList";
+import QueueWalkInSheet from "./QueueWalkInSheet";
+
+const CLOCK_INTERVAL_MS = 5000;
+
+const AdminQueue = () => {
+  const { t } = useTranslation();
+  const { isOffline } = useConnection();
+  const now = useNow(CLOCK_INTERVAL_MS);
+  const businessDate = getBusinessDate(now);
+  const entriesResource = useResource("nightQueueEntries", { businessDate });
+  const waitingIdsResource = useResource("waitingEntryIds", { businessDate });
+  const settingsResource = useResource("reservationSettings");
+  const settings = settingsResource.data;
+  const [isAddingWalkIn, setIsAddingWalkIn] = useState(false);
+
+  const header = (
+    <ScreenHeader
+      title={t("adminQueue.title")}
+      right={isOffline ? <OfflineTag /> : <AdminBadge />}
+    />
+  );
+
+  const footer = (
+    <BottomBar>
+      {entriesResource.data && <OfflineNotice />}
+      <Button
+        icon={UserPlus}
+        label={t("adminQueue.walkIn.title")}
+        isDisabled={isOffline || !settings}
+        onPress={() => setIsAddingWalkIn(true)}
+      />
+    </BottomBar>
+  );
+
+  return (
+    <Screen isScrollable={false} header={header} footer={footer}>
+      <ResourceView
+        resources={[entriesResource, waitingIdsResource, settingsResource]}
+        skeleton={<ListSkeleton variant="card" rowCount={4} />}
+      >
+        {(entries, waitingEntryIds) => (
+          <QueueList
+            entries={entries}
+            waitingEntryIds={waitingEntryIds}
+            settings={settings}
+            now={now}
+          />
+        )}
+      </ResourceView>
+      {settings && (
+        <QueueWalkInSheet
+          settings={settings}
+          isVisible={isAddingWalkIn}
+          onClose={() => setIsAddingWalkIn(false)}
+        />
+      )}
+    </Screen>
+  );
+};
 
 export default AdminQueue;

@@ -1,0 +1,38 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { getCallExpiryTime, QUEUE_CALL_TIMEOUT_MS } from "@khazri/domain/queueRules";
+import spacing from "@assets/spacing";
+import AppText from "@components/AppText";
+import ProgressBar from "@components/ProgressBar";
+import useNow from "@hooks/useNow";
+
+const SECOND_MS = 1000;
+
+const CallCountdown = ({ entry }) => {
+  const { t } = useTranslation();
+  const now = useNow(SECOND_MS);
+  const remainingMs = Math.min(Math.max(getCallExpiryTime(entry) - now, 0), QUEUE_CALL_TIMEOUT_MS);
+  const seconds = Math.ceil(remainingMs / SECOND_MS);
+
+  return (
+    <View style={styles.countdown}>
+      <View style={styles.bar}>
+        <ProgressBar
+          progress={remainingMs / QUEUE_CALL_TIMEOUT_MS}
+          label={t("queue.called.timeLeft")}
+          tone="success"
+        />
+      </View>
+      <AppText variant="monoStrong" color="success">
+        {`${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, "0")}`}
+      </AppText>
+    </View>
+  );
+};
+
+export default CallCountdown;
+
+const styles = StyleSheet.create({
+  countdown: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  bar: { flex: 1 },
+});
