@@ -35,5 +35,5 @@ export const toApiError = (error) => {
     return new ApiError({ kind: "refused", message, ...details });
   }
   const kind = UNREACHABLE_CODES.includes(code) ? "unreachable" : "unexpected";
-  return new ApiError({ kind, message });
+  return new ApiError({ kind, message, errorCode: code });
 };

@@ -4,8 +4,12 @@ import callFunction from "../callFunction";
 import { buildQuery, watchDocument, watchQuery } from "../firestoreReads";
 import { MAX_LIST_LENGTH, PAGE_SIZE } from "../queryLimits";
 
-export const watchReservation = ({ reservationId }, observer) =>
-  watchDocument(`reservations/${reservationId}`, observer);
+/** The rules deny a guest both a missing reservation and someone else's, so either reads as null. */
+export const watchReservation = ({ reservationId }, { onData, onError }) =>
+  watchDocument(`reservations/${reservationId}`, {
+    onData,
+    onError: (error) => (error.errorCode === "permission-denied" ? onData(null) : onError(error)),
+  });
 
 export const watchActiveReservations = ({ userId }, observer) =>
   watchQuery(

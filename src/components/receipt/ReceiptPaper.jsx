@@ -40,7 +40,7 @@ const styles = StyleSheet.create({
   topEdge: { marginBottom: -OVERLAP },
   bottomEdge: { marginTop: -OVERLAP, transform: [{ scaleY: -1 }] },
   body: {
-    gap: 10,
+    gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.md,
     paddingBottom: spacing.lg,

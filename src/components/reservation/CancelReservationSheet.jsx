@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 import * as v from "valibot";
@@ -46,7 +47,7 @@ const ReasonField = ({ form }) => {
         label={t("reservation.cancel.reasonLabel")}
         hint={t("reservation.cancel.reasonHint")}
         maxLength={MAX_REASON_LENGTH}
-        multiline
+        returnKeyType="done"
       />
     </>
   );
@@ -58,9 +59,13 @@ const CancelReservationSheet = ({ reservation, isVisible, onClose }) => {
   const isByClub = useSelector(selectUserId) !== reservation.userId;
   const action = useServerAction(cancelReservation);
   const form = useSchemaForm(isByClub ? clubSchema : guestSchema, { cancellationReason: "" });
-  const wording = isByClub && reservation.status === "pending" ? "decline" : "cancel";
+  // The live status turns to cancelled before the sheet has closed, which must not reword it.
+  const [submittedStatus, setSubmittedStatus] = useState(null);
+  const isPending = (submittedStatus ?? reservation.status) === "pending";
+  const wording = isByClub && isPending ? "decline" : "cancel";
 
   const submitCancellation = async (values) => {
+    setSubmittedStatus(reservation.status);
     const { isSuccess } = await action.run({ reservationId: reservation.id, ...values });
     if (isSuccess) {
       onClose();
@@ -84,7 +89,10 @@ const CancelReservationSheet = ({ reservation, isVisible, onClose }) => {
       isDestructive
       onConfirm={form.handleSubmit(submitCancellation)}
       onClose={onClose}
-      onHidden={() => form.reset()}
+      onHidden={() => {
+        form.reset();
+        setSubmittedStatus(null);
+      }}
     >
       {isByClub && <ReasonField form={form} />}
     </ReservationActionSheet>

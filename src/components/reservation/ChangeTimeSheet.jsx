@@ -46,6 +46,9 @@ const ChangeTimeSheet = ({ reservation, isVisible, onClose }) => {
       onClose={onClose}
       onHidden={() => setDraftStartAt(null)}
     >
+      {isChanged && !isAdmin && isPastCancellationDeadline(startAt, now) && (
+        <Notice tone="warning" isBoxed message={t("reservation.time.finalChange")} />
+      )}
       <ResourceView resources={[settingsResource]} isCompact>
         {(settings) => (
           <ArrivalTimePicker
@@ -58,9 +61,6 @@ const ChangeTimeSheet = ({ reservation, isVisible, onClose }) => {
           />
         )}
       </ResourceView>
-      {isChanged && !isAdmin && isPastCancellationDeadline(startAt, now) && (
-        <Notice tone="warning" isBoxed message={t("reservation.time.finalChange")} />
-      )}
     </ReservationActionSheet>
   );
 };

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import QRCode from "react-native-qrcode-svg";
 import colors from "@assets/colors";
+import spacing from "@assets/spacing";
 import AppText from "../AppText";
 
 /** Modules per side for a 24-character token. A longer token only widens the margin. */
@@ -43,5 +44,6 @@ export default EntryQrCode;
 
 const styles = StyleSheet.create({
   container: { alignItems: "center" },
-  code: { letterSpacing: 4 },
+  // The line's leading is blank, so it may overlap the QR code's margin.
+  code: { marginTop: -spacing.xs, letterSpacing: 4 },
 });

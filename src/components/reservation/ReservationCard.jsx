@@ -3,7 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import QrCode from "lucide-react-native/icons/qr-code";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { isActiveStatus } from "@khazri/domain/reservationStatus";
 import colors from "@assets/colors";
 import spacing, { radii, sizes } from "@assets/spacing";
@@ -16,11 +16,15 @@ import Touchable from "../Touchable";
 import ReservationStatusTag from "./ReservationStatusTag";
 import { isEntryCodeVisible } from "./statusAppearance";
 
+/** Below this window width the card uses less padding, so that its title keeps to one line. */
+const COMPACT_WIDTH = 360;
+
 /** Opens the reservation; its QR button opens the entry code. */
 const ReservationCard = ({ reservation, style }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatters = useFormatters();
+  const isCompact = useWindowDimensions().width < COMPACT_WIDTH;
   const { id: reservationId, status, businessDate } = reservation;
   const { weekday, day } = formatters.getNightParts(businessDate);
   const isActive = isActiveStatus(status);
@@ -39,20 +43,20 @@ const ReservationCard = ({ reservation, style }) => {
 
   // The two buttons are siblings: a screen reader cannot reach a button inside another.
   return (
-    <Surface style={[styles.card, style]}>
+    <Surface style={[styles.card, isCompact && styles.compactCard, style]}>
       <Touchable
         label={[formatters.formatNight(businessDate), title, statusLabel, detail].join(", ")}
         onPress={() => navigation.navigate(routeNames.reservationDetail, { reservationId })}
-        style={styles.summary}
+        style={[styles.summary, isCompact && styles.compactSummary]}
       >
-        <View style={styles.dateTile}>
+        <View style={[styles.dateTile, isCompact && styles.compactDateTile]}>
           <AppText variant="overline" color={isActive ? "accent" : "textMuted"}>
             {weekday}
           </AppText>
           <AppText variant="figure">{day}</AppText>
         </View>
         <View style={styles.texts}>
-          <AppText variant="bodyStrong">{title}</AppText>
+          <AppText variant={isCompact ? "label" : "bodyStrong"}>{title}</AppText>
           <View style={styles.details}>
             <ReservationStatusTag status={status} />
             <AppText variant="small" color="textMuted">
@@ -60,7 +64,7 @@ const ReservationCard = ({ reservation, style }) => {
             </AppText>
           </View>
         </View>
-        {!hasQrButton && <Icon icon={ChevronRight} size={18} color="textMuted" />}
+        {!hasQrButton && !isCompact && <Icon icon={ChevronRight} size={18} color="textMuted" />}
       </Touchable>
       {hasQrButton && (
         <Touchable
@@ -78,8 +82,23 @@ const ReservationCard = ({ reservation, style }) => {
 export default memo(ReservationCard);
 
 const styles = StyleSheet.create({
-  card: { flexDirection: "row", alignItems: "center", padding: 0 },
-  summary: { flex: 1, flexDirection: "row", alignItems: "center", gap: spacing.md, padding: 14 },
+  card: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.xs,
+    padding: 0,
+    paddingRight: 14,
+  },
+  compactCard: { paddingRight: 10 },
+  summary: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    padding: 14,
+    paddingRight: 0,
+  },
+  compactSummary: { gap: 10, padding: 10 },
   dateTile: {
     minWidth: 52,
     alignItems: "center",
@@ -88,6 +107,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.chip,
     backgroundColor: colors.surfaceRaised,
   },
+  compactDateTile: { minWidth: sizes.touchTarget },
   texts: { flex: 1, gap: 6 },
   details: {
     flexDirection: "row",
@@ -101,7 +121,6 @@ const styles = StyleSheet.create({
     height: sizes.touchTarget,
     alignItems: "center",
     justifyContent: "center",
-    marginRight: 14,
     borderRadius: spacing.md,
     backgroundColor: colors.white,
   },

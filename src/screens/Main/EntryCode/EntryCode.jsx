@@ -2,9 +2,9 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSelector } from "react-redux";
 import spacing, { radii } from "@assets/spacing";
-import formatStatusExplanation from "@components/reservation/formatStatusExplanation";
 import ReservationNotFound from "@components/reservation/ReservationNotFound";
 import { isEntryCodeVisible, STATUS_APPEARANCES } from "@components/reservation/statusAppearance";
+import useStatusExplanation from "@components/reservation/useStatusExplanation";
 import ResourceView from "@components/ResourceView";
 import Screen from "@components/Screen";
 import ScreenHeader from "@components/ScreenHeader";
@@ -23,6 +23,7 @@ const EntryCode = ({ navigation, route }) => {
   const { reservationId } = route.params;
   const { width, height } = useWindowDimensions();
   const isSignedIn = useSelector(selectIsSignedIn);
+  const explainStatus = useStatusExplanation();
   const resource = useReservation(reservationId);
   const size = Math.min(width - 2 * spacing.gutter, height * MAX_HEIGHT_SHARE);
 
@@ -37,7 +38,7 @@ const EntryCode = ({ navigation, route }) => {
       <StateMessage
         {...STATUS_APPEARANCES[reservation.status]}
         title={t(`reservation.entry.noCodeTitle.${reservation.status}`)}
-        message={formatStatusExplanation(reservation, t)}
+        message={explainStatus(reservation)}
         actionLabel={isSignedIn ? t("reservation.entry.openReservation") : undefined}
         onAction={() => navigation.popTo(routeNames.reservationDetail, { reservationId })}
       />

@@ -36,7 +36,7 @@ const ReviewSheet = ({ reservation, draft, isVisible, onClose, onSaved }) => {
       isVisible={isVisible}
       title={t("reservation.preOrder.reviewTitle")}
       confirmLabel={t("reservation.preOrder.save", { total: formatMoney(bill.total) })}
-      cancelLabel={t("common.keepEditing")}
+      cancelLabel={t("reservation.preOrder.backToMenu")}
       onConfirm={savePreOrder}
       onClose={onClose}
       onHidden={() => (isSaved ? onSaved() : setRepricedBill(null))}

@@ -9,8 +9,8 @@ import Icon from "@components/Icon";
 import ReceiptCaption from "@components/receipt/ReceiptCaption";
 import EntryQrCode from "@components/reservation/EntryQrCode";
 import formatEntryHint from "@components/reservation/formatEntryHint";
-import formatStatusExplanation from "@components/reservation/formatStatusExplanation";
 import { isEntryCodeVisible } from "@components/reservation/statusAppearance";
+import useStatusExplanation from "@components/reservation/useStatusExplanation";
 import Touchable from "@components/Touchable";
 import routeNames from "@navigation/routeNames";
 
@@ -49,6 +49,7 @@ const StatusStamp = ({ status }) => {
 /** The receipt's entry code, or the reason that it has none. A paid bill has no such section. */
 const EntrySection = ({ reservation }) => {
   const { t } = useTranslation();
+  const explainStatus = useStatusExplanation();
   const { status, cancellationReason } = reservation;
 
   if (isEntryCodeVisible(status)) {
@@ -64,7 +65,7 @@ const EntrySection = ({ reservation }) => {
         <StatusStamp status={status} />
       )}
       <AppText variant="mono" color="receiptText" align="center">
-        {formatStatusExplanation(reservation, t)}
+        {explainStatus(reservation)}
       </AppText>
       {Boolean(cancellationReason) && (
         <AppText variant="monoStrong" color="receiptText" align="center">
@@ -79,7 +80,7 @@ export default EntrySection;
 
 const styles = StyleSheet.create({
   // The QR code brings its own margin.
-  entryCode: { marginTop: -spacing.sm },
+  entryCode: { marginTop: -spacing.xs },
   explanation: { alignItems: "center", gap: spacing.xs, paddingBottom: spacing.xs },
   emptyFrame: {
     width: 104,
