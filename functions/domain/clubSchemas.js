@@ -26,10 +26,10 @@ export const MENU_ICONS = [
 export const STANDING_TABLE_STATUSES = ["free", "unavailable"];
 export const MAX_ANNOUNCEMENT_TITLE_LENGTH = 80;
 export const MAX_ANNOUNCEMENT_BODY_LENGTH = 1000;
+export const MAX_CATEGORY_LENGTH = 40;
+export const MAX_SEATS = 100;
 
-const MAX_CATEGORY_LENGTH = 40;
 const MAX_CLOSED_DATE_COUNT = 366;
-const MAX_SEATS = 100;
 const MAX_URL_LENGTH = 2000;
 
 const percentageSchema = v.pipe(
