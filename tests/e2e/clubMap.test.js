@@ -116,3 +116,14 @@ test("dragging pans a zoomed plan", async () => {
 
   await waitUntil(async () => (await table.boundingBox()).x < initialX - 50);
 });
+
+test("the reset button fits a zoomed plan to the screen again", async () => {
+  const { page } = await openMap({ hasTouch: true });
+  const table = getTable(page, "T11");
+  const { width: fittedWidth } = await table.boundingBox();
+  await pinchOpen(page, page.getByRole("img", { name: "Dance floor" }));
+
+  await page.getByRole("button", { name: "Show the whole hall" }).click();
+
+  await waitUntil(async () => Math.abs((await table.boundingBox()).width - fittedWidth) < 1);
+});

@@ -39,8 +39,11 @@ const MoveSheet = ({ reservation, table, status, onMoved, ...sheetProps }) => {
           })}
         />
       )}
-      {(status === "held" || status === "unavailable") && (
-        <Notice isBoxed tone="warning" message={t(`floor.refusals.${status}`, names)} />
+      {status === "held" && (
+        <Notice isBoxed tone="warning" message={t("floor.table.states.held")} />
+      )}
+      {status === "unavailable" && (
+        <Notice isBoxed tone="warning" message={t("floor.refusals.unavailable", names)} />
       )}
     </ReservationActionSheet>
   );

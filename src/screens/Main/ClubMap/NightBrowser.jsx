@@ -6,11 +6,14 @@ import NightChips from "@components/night/NightChips";
 import useNightAvailability from "@components/night/useNightAvailability";
 import Notice from "@components/Notice";
 import StateMessage from "@components/StateMessage";
+import useResource from "@hooks/useResource";
+import { callPhone } from "@utils/externalLinks";
 import NightFloor from "./NightFloor";
 
 const NightBrowser = ({ settings, halls, features, pickedDate, onPickDate }) => {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
+  const { data: venue } = useResource("venue");
   const { dates, nights, marks } = useNightAvailability(settings, { isPaused: !isFocused });
 
   if (dates.length === 0) {
@@ -30,7 +33,13 @@ const NightBrowser = ({ settings, halls, features, pickedDate, onPickDate }) => 
     <>
       <NightChips dates={dates} marks={marks} selectedDate={businessDate} onSelect={onPickDate} />
       {!settings.mobileReservationEnabled && (
-        <Notice isBoxed tone="warning" message={t("floor.bookingPaused")} />
+        <Notice
+          isBoxed
+          tone="warning"
+          message={t("floor.bookingPaused")}
+          actionLabel={venue && t("common.callClub")}
+          onAction={() => callPhone(venue.phone)}
+        />
       )}
       <NightFloor
         businessDate={businessDate}
