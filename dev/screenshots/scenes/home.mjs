@@ -87,6 +87,16 @@ export default [
     },
   },
   {
+    name: "loading",
+    username: "leyla",
+    run: async ({ page, app, t, capture }) => {
+      await openHistory(page, t);
+      await app.stallBackend();
+      await showVisits(page, t);
+      await capture("history-loading");
+    },
+  },
+  {
     name: "admin",
     username: "manager",
     run: async ({ page, t, capture }) => {

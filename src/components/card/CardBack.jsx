@@ -63,5 +63,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: spacing.sm },
   firstColumn: { flex: 1 },
   // As wide as a phone number; the user ID takes the rest.
-  secondColumn: { width: 124 },
+  secondColumn: { width: 130 },
 });

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { ScrollView } from "react-native-gesture-handler";
 import spacing from "@assets/spacing";
 import MemberCard from "./MemberCard";
 import PageDots from "./PageDots";

@@ -7,12 +7,10 @@ import { abbreviateName } from "@utils/personName";
 import WindLines from "../WindLines";
 import Wordmark from "../Wordmark";
 import BlockedTag from "./BlockedTag";
+import { isLongBalance } from "./cardLayout";
 import CardPhoto from "./CardPhoto";
 import CardSurface from "./CardSurface";
 import CardText from "./CardText";
-
-/** A balance with more characters than this is set in a smaller size. */
-const MAX_LARGE_BALANCE_LENGTH = 10;
 
 const CardFront = ({ card, owner }) => {
   const { t } = useTranslation();
@@ -29,16 +27,18 @@ const CardFront = ({ card, owner }) => {
         </View>
         <CardPhoto card={card} owner={owner} size={48} />
       </View>
-      <View>
-        {card.blocked ? <BlockedTag /> : <CardText variant="small">{t("cards.balance")}</CardText>}
-        <View style={styles.bottomRow}>
-          <CardText variant={balance.length > MAX_LARGE_BALANCE_LENGTH ? "title" : "display"}>
-            {balance}
-          </CardText>
-          <CardText variant="label" align="right" adjustsFontSizeToFit={false} style={styles.name}>
-            {abbreviateName(owner.displayName)}
-          </CardText>
+      <View style={styles.bottomRow}>
+        <View>
+          {card.blocked ? (
+            <BlockedTag />
+          ) : (
+            <CardText variant="small">{t("cards.balance")}</CardText>
+          )}
+          <CardText variant={isLongBalance(balance) ? "title" : "display"}>{balance}</CardText>
         </View>
+        <CardText variant="label" align="right" style={styles.name}>
+          {abbreviateName(owner.displayName)}
+        </CardText>
       </View>
     </CardSurface>
   );
@@ -50,6 +50,13 @@ const styles = StyleSheet.create({
   face: { justifyContent: "space-between", padding: spacing.gutter },
   topRow: { flexDirection: "row", justifyContent: "space-between" },
   identity: { alignItems: "flex-start" },
-  bottomRow: { flexDirection: "row", alignItems: "flex-end", gap: spacing.sm },
-  name: { flex: 1, paddingBottom: spacing.xs },
+  // A name that does not fit beside the balance moves above it.
+  // Under wrap-reverse, flex-start is the bottom edge.
+  bottomRow: {
+    flexDirection: "row",
+    flexWrap: "wrap-reverse",
+    alignItems: "flex-start",
+    columnGap: spacing.sm,
+  },
+  name: { flexGrow: 1, paddingBottom: spacing.xs },
 });

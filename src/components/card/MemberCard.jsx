@@ -23,6 +23,7 @@ const MemberCard = ({ card, owner, isInitiallyFlipped = false, longPressAction, 
   const isFlipped = flipCount % 2 === 1;
 
   // Always passed to Pressable, which otherwise reports a long press as a tap.
+  // gesture-handler's Pressable is not used: on iOS its button drops accessibilityActions.
   const handleLongPress = () => longPressAction?.run();
 
   return (

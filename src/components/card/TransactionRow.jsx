@@ -13,6 +13,8 @@ import routeNames from "@navigation/routeNames";
 import AppText from "../AppText";
 import ListRow from "../ListRow";
 
+const NO_BREAK_SPACE = "\u00A0";
+
 const ICONS_BY_TYPE = {
   topup: ArrowDownLeft,
   spend: ArrowUpRight,
@@ -46,9 +48,8 @@ const TransactionRow = ({ transaction, cardNumber, onPress }) => {
 
   const title = getTitle(t, transaction);
   const signedAmount = `${isCredit ? "+" : "−"}${formatMoney(amount)}`;
-  const subtitle = [formatDateTime(at), cardNumber && maskCardNumber(cardNumber)]
-    .filter(Boolean)
-    .join("  ");
+  const maskedNumber = cardNumber && maskCardNumber(cardNumber).replace(" ", NO_BREAK_SPACE);
+  const subtitle = [formatDateTime(at), maskedNumber].filter(Boolean).join("  ");
 
   const openReceipt = () => navigation.navigate(routeNames.reservationDetail, { reservationId });
   const defaultAction = reservationId ? openReceipt : undefined;

@@ -1,8 +1,9 @@
-import { useRef } from "react";
+import { useEffect, useRef } from "react";
 import Check from "lucide-react-native/icons/check";
 import Lock from "lucide-react-native/icons/lock";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
 import { maskCardNumber } from "@khazri/domain/cards";
 import colors from "@assets/colors";
 import spacing, { radii } from "@assets/spacing";
@@ -15,9 +16,14 @@ import Icon from "@components/Icon";
 import Touchable from "@components/Touchable";
 import WindLines from "@components/WindLines";
 import useFormatters from "@hooks/useFormatters";
+import useItemLayouts from "@hooks/useItemLayouts";
 
 const RING_WIDTH = 2;
 const RING_GAP = 2;
+const TOTAL_KEY = "total";
+
+/** Leaves the edge of the previous tile in view. */
+const SCROLL_MARGIN = 48;
 
 /** The tile of the total has a card's shape, in the surface colours. */
 const TOTAL_COLORS = { gradientFrom: colors.border, gradientTo: colors.surface };
@@ -46,6 +52,16 @@ const BalanceTiles = ({ cards, selectedCardId, onSelect }) => {
   const { formatMoney } = useFormatters();
   const { describeFront } = useCardTexts();
   const rowRef = useRef(null);
+  const isMotionReduced = useReducedMotion();
+  const [layouts, createLayoutHandler] = useItemLayouts();
+  const selectedX = layouts[selectedCardId ?? TOTAL_KEY]?.x ?? 0;
+
+  useEffect(() => {
+    rowRef.current?.scrollTo({
+      x: Math.max(selectedX - SCROLL_MARGIN, 0),
+      animated: !isMotionReduced,
+    });
+  }, [selectedX, isMotionReduced]);
 
   if (cards.length === 1) {
     const [card] = cards;
@@ -71,21 +87,18 @@ const BalanceTiles = ({ cards, selectedCardId, onSelect }) => {
     })),
   ];
 
-  // The screen can open on a card whose tile is beyond the screen's edge.
-  const revealTile = ({ nativeEvent }) =>
-    rowRef.current?.scrollTo({ x: nativeEvent.layout.x - 2 * spacing.gutter, animated: false });
-
   return (
     <ChipRow ref={rowRef}>
       {tiles.map(({ card, title, label }) => {
+        const key = card.id ?? TOTAL_KEY;
         const isSelected = card.id === selectedCardId;
         return (
           <Touchable
-            key={card.id ?? "total"}
+            key={key}
             label={label}
             aria-selected={isSelected}
             onPress={() => onSelect(card.id)}
-            onLayout={isSelected ? revealTile : undefined}
+            onLayout={createLayoutHandler(key)}
             style={[styles.tile, isSelected && styles.selectedTile]}
           >
             <TileFace card={card} title={title} isSelected={isSelected} />

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import OfflineTag from "@components/OfflineTag";
 import ResourceView from "@components/ResourceView";
 import Screen from "@components/Screen";
@@ -14,6 +15,7 @@ const History = ({ route }) => {
   return (
     <Screen
       isScrollable={false}
+      contentStyle={styles.content}
       header={<ScreenHeader title={t("history.title")} right={<OfflineTag />} />}
     >
       <ResourceView resources={[memberCards]} skeleton={<HistorySkeleton />}>
@@ -24,3 +26,8 @@ const History = ({ route }) => {
 };
 
 export default History;
+
+const styles = StyleSheet.create({
+  // The list runs under the home indicator and adds the bottom inset itself.
+  content: { paddingBottom: 0 },
+});

@@ -11,6 +11,7 @@ import ReservationCard from "@components/reservation/ReservationCard";
 import ResourceView from "@components/ResourceView";
 import SectionHeader from "@components/SectionHeader";
 import SegmentedControl from "@components/SegmentedControl";
+import useBottomInset from "@hooks/useBottomInset";
 import BalanceTiles from "./BalanceTiles";
 import EmptyHistory from "./EmptyHistory";
 import { LIST_NAMES, useHistoryList } from "./useHistoryList";
@@ -20,6 +21,7 @@ const SCROLL_ANCHORING = { disabled: true };
 
 const HistoryList = ({ cards, initialCardId }) => {
   const { t } = useTranslation();
+  const bottomInset = useBottomInset();
   const [listName, setListName] = useState(LIST_NAMES[0]);
   // A single card has no filter to clear, so it starts with none.
   const [cardId, setCardId] = useState(cards.length > 1 ? initialCardId : undefined);
@@ -85,7 +87,7 @@ const HistoryList = ({ cards, initialCardId }) => {
         onEndReached={list.loadMore}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         showsVerticalScrollIndicator={false}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, { paddingBottom: bottomInset + spacing.xl }]}
       />
     </View>
   );
@@ -95,7 +97,7 @@ export default HistoryList;
 
 const styles = StyleSheet.create({
   list: { flex: 1, marginHorizontal: -spacing.gutter },
-  content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xl },
+  content: { paddingHorizontal: spacing.gutter },
   header: { gap: spacing.lg, paddingBottom: spacing.xs },
   emptyState: { paddingTop: spacing.xl },
   visit: { marginBottom: spacing.sm },

@@ -66,7 +66,7 @@ const QuickActions = () => {
 export default QuickActions;
 
 const styles = StyleSheet.create({
-  container: { gap: spacing.md, paddingBottom: spacing.xs },
+  container: { gap: spacing.md, paddingVertical: spacing.xs },
   row: { flexDirection: "row", marginHorizontal: -spacing.sm },
   action: { flex: 1, alignItems: "center", gap: 6 },
   disc: {

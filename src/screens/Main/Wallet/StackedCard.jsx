@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { maskCardNumber } from "@khazri/domain/cards";
 import colors, { withOpacity } from "@assets/colors";
 import spacing, { radii } from "@assets/spacing";
-import { CARD_ASPECT_RATIO } from "@components/card/cardLayout";
+import { CARD_ASPECT_RATIO, isLongBalance } from "@components/card/cardLayout";
 import CardPhoto from "@components/card/CardPhoto";
 import CardSurface from "@components/card/CardSurface";
 import CardText from "@components/card/CardText";
@@ -19,6 +19,7 @@ const StackedCard = ({ card, owner, onPress }) => {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const { describeFront } = useCardTexts();
+  const balance = formatMoney(card.balance);
 
   return (
     <Touchable
@@ -36,7 +37,9 @@ const StackedCard = ({ card, owner, onPress }) => {
             <CardText variant="small">{maskCardNumber(card.cardNumber)}</CardText>
           </View>
           <View style={styles.balance}>
-            <CardText variant="figureSmall">{formatMoney(card.balance)}</CardText>
+            <CardText variant={isLongBalance(balance) ? "button" : "figureSmall"}>
+              {balance}
+            </CardText>
             {card.blocked && (
               <CardText variant="captionStrong" color="danger">
                 {t("cards.blocked")}

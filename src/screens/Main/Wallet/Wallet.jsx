@@ -17,16 +17,23 @@ const Wallet = () => {
   const memberCards = useResource("memberCards");
   const [openCardId, setOpenCardId] = useState(null);
 
-  const headerAction = openCardId ? (
-    <IconButton icon={WalletCards} label={t("cards.showAll")} onPress={() => setOpenCardId(null)} />
-  ) : (
-    <OfflineTag />
+  const headerActions = (
+    <>
+      <OfflineTag />
+      {openCardId !== null && (
+        <IconButton
+          icon={WalletCards}
+          label={t("cards.showAll")}
+          onPress={() => setOpenCardId(null)}
+        />
+      )}
+    </>
   );
 
   return (
     <Screen
       isScrollable={false}
-      header={<ScreenHeader title={t("cards.wallet")} leading="close" right={headerAction} />}
+      header={<ScreenHeader title={t("cards.wallet")} leading="close" right={headerActions} />}
       contentStyle={styles.content}
     >
       <ResourceView resources={[memberCards]} skeleton={<MemberCardSkeleton />}>
