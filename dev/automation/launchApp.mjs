@@ -70,6 +70,7 @@ export const launchApp = async (
     stallBackend: () => proxy.setBackendState("stalled"),
     restoreBackend: () => proxy.setBackendState("reachable"),
     dropNextResponse: proxy.dropNextResponse,
+    delayNextResponse: proxy.delayNextResponse,
     moveToBackground: () => page.evaluate(pageScripts.setVisibilityState, "hidden"),
     moveToForeground: () => page.evaluate(pageScripts.setVisibilityState, "visible"),
     getOpenedUrls: () => page.evaluate(pageScripts.readOpenedUrls),

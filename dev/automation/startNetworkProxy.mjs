@@ -35,7 +35,8 @@ export const startNetworkProxy = async (ports) => {
     (port) => `${HOST}:${port}`,
   );
   const openBackendResponses = new Set();
-  const functionsToDrop = new Set();
+  /** Replaces relayResponse for the next call of a function. */
+  const responseHandlers = new Map();
   const calledFunctions = [];
   let backendState = "reachable";
   let stalledHandlers = [];
@@ -55,7 +56,8 @@ export const startNetworkProxy = async (ports) => {
     if (functionName) {
       calledFunctions.push(functionName);
     }
-    const sendResponse = functionsToDrop.delete(functionName) ? truncateResponse : relayResponse;
+    const sendResponse = responseHandlers.get(functionName) ?? relayResponse;
+    responseHandlers.delete(functionName);
 
     openBackendResponses.add(response);
     response.on("close", () => openBackendResponses.delete(response));
@@ -90,8 +92,16 @@ export const startNetworkProxy = async (ports) => {
     },
 
     dropNextResponse: (functionName) => {
-      functionsToDrop.add(functionName);
+      responseHandlers.set(functionName, truncateResponse);
     },
+
+    /** Resolves, once the server has responded, with a function that delivers the response. */
+    delayNextResponse: (functionName) =>
+      new Promise((resolve) => {
+        responseHandlers.set(functionName, (upstreamResponse, response) =>
+          resolve(() => relayResponse(upstreamResponse, response)),
+        );
+      }),
 
     close: () => {
       server.close();
