@@ -1,9 +1,12 @@
 import { getBusinessDateError, getOpeningTime, listStartTimeSlots } from "./bookingRules.js";
-import { formatClockTime, HOUR_MS } from "./businessDate.js";
+import { formatClockTime, HOUR_MS, MINUTE_MS } from "./businessDate.js";
 
 export const DEFAULT_GUEST_COUNT = 2;
 
 const DEFAULT_ARRIVAL_DELAY_MS = HOUR_MS;
+
+/** A nearer slot could pass before the guest has finished booking. */
+const MIN_LEAD_TIME_MS = 15 * MINUTE_MS;
 
 /**
  * Returns the start time to preselect on `businessDate`: the clock time of `preferredStartAt` if
@@ -15,8 +18,10 @@ export const getDefaultStartTime = ({ preferredStartAt, ...conditions }) => {
   }
   const slots = listStartTimeSlots(conditions).filter((slot) => !slot.isDisabled);
   const preferredClockTime = preferredStartAt && formatClockTime(preferredStartAt);
-  const usualStartAt =
-    getOpeningTime(conditions.businessDate, conditions.settings) + DEFAULT_ARRIVAL_DELAY_MS;
+  const usualStartAt = Math.max(
+    getOpeningTime(conditions.businessDate, conditions.settings) + DEFAULT_ARRIVAL_DELAY_MS,
+    conditions.now + MIN_LEAD_TIME_MS,
+  );
   const slot =
     slots.find(({ startAt }) => formatClockTime(startAt) === preferredClockTime) ??
     slots.find(({ startAt, isOutsideHours }) => !isOutsideHours && startAt >= usualStartAt) ??

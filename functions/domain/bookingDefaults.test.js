@@ -19,6 +19,11 @@ test("later in the night the default is the next slot", () => {
   expect(getSaturdayDefault({ now })).toBe(parseBakuTime("2027-01-17 00:30"));
 });
 
+test("a slot less than 15 minutes away is not the default", () => {
+  const now = parseBakuTime("2027-01-17 00:16");
+  expect(getSaturdayDefault({ now })).toBe(parseBakuTime("2027-01-17 01:00"));
+});
+
 test("a club that opens for one hour defaults to its opening time", () => {
   const settings = { openHour: 22, closeHour: 23 };
   expect(getSaturdayDefault({ settings, isAdmin: true })).toBe(parseBakuTime("2027-01-16 22:00"));

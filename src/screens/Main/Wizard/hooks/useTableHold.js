@@ -47,6 +47,9 @@ const useTableHold = ({ onRefused }) => {
 
   useEffect(() => {
     latestOnRefused.current = onRefused;
+    return () => {
+      latestOnRefused.current = null;
+    };
   });
 
   useEffect(
@@ -64,7 +67,7 @@ const useTableHold = ({ onRefused }) => {
     }
     setUnconfirmedTarget((current) => (current === target ? null : current));
     if (outcome.error) {
-      latestOnRefused.current(outcome.error, target);
+      latestOnRefused.current?.(outcome.error, target);
     } else if (outcome.holdId) {
       setHold({ ...target, holdId: outcome.holdId, expiresAt: Date.parse(outcome.expiresAt) });
     }

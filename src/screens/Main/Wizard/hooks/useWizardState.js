@@ -69,6 +69,7 @@ const useWizardState = ({ club, params, source }) => {
 
   const { bill, soldOutItems } = priceDraft(draft, club);
   const party = getParty(draft, club);
+  const choice = describeTableChoice({ draft, club, tableHold, now, isAdmin });
 
   return {
     club,
@@ -83,8 +84,8 @@ const useWizardState = ({ club, params, source }) => {
     nonMemberForm,
     submission,
     guard,
-    choice: describeTableChoice({ draft, club, tableHold, now, isAdmin }),
-    hold: isSameTarget(tableHold.hold, draft) ? tableHold.hold : null,
+    choice,
+    hold: isSameTarget(tableHold.hold, draft) && !choice.isLost ? tableHold.hold : null,
     hasPreviousStep: previousStep !== undefined,
     isBlocked:
       !submission.isLocked &&

@@ -4,8 +4,8 @@ import * as v from "valibot";
 import { createMoneyInputSchema } from "@khazri/domain/money";
 import Button from "@components/Button";
 import Divider from "@components/Divider";
-import FormTextField from "@components/FormTextField";
 import ListRow from "@components/ListRow";
+import MoneyField from "@components/MoneyField";
 import Sheet from "@components/Sheet";
 import Surface from "@components/Surface";
 import ToggleRow from "@components/ToggleRow";
@@ -67,12 +67,10 @@ const BillControls = () => {
           </>
         }
       >
-        <FormTextField
+        <MoneyField
           form={form}
           name="discount"
           label={t("wizard.bill.amount")}
-          suffix="₼"
-          inputMode="decimal"
           onSubmitEditing={form.handleSubmit(applyDiscount)}
         />
       </Sheet>

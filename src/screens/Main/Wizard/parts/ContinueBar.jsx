@@ -14,7 +14,7 @@ const ContinueBar = ({ title, subtitle, isDisabled = false, onContinue }) => {
   const { t } = useTranslation();
   const { isOffline } = useConnection();
   const { hold, choice } = useWizard();
-  const countdown = hold && !choice.isLost && (
+  const countdown = hold && (
     <HoldCountdown tableLabel={choice.table.label} expiresAt={hold.expiresAt} />
   );
 

@@ -24,6 +24,7 @@ const DraftReceipt = ({ children }) => {
   const { startAt, guests } = draft;
   const { label: tableLabel, minSpend } = choice.table;
   const minimumTotal = calculateMinimumTotal({ ...bill, minSpend });
+  const isPastDeadline = isPastCancellationDeadline(startAt, now);
   const note = draft.note.trim();
   const times = {
     deadline: formatClockTime(getCancellationDeadline(startAt)),
@@ -42,6 +43,9 @@ const DraftReceipt = ({ children }) => {
   return (
     <>
       <SoldOutNotice />
+      {isPastDeadline && (
+        <Notice tone="warning" isBoxed message={t("wizard.confirm.deadlinePassed", times)} />
+      )}
       <Receipt
         reservation={{
           ...bill,
@@ -57,11 +61,7 @@ const DraftReceipt = ({ children }) => {
         icon={Wallet}
         message={minimumTotal > bill.total ? minimumTotalMessage : t("wizard.confirm.payAtClub")}
       />
-      {isPastCancellationDeadline(startAt, now) ? (
-        <Notice tone="warning" isBoxed message={t("wizard.confirm.deadlinePassed", times)} />
-      ) : (
-        <Notice icon={Clock} message={t("wizard.confirm.deadline", times)} />
-      )}
+      {!isPastDeadline && <Notice icon={Clock} message={t("wizard.confirm.deadline", times)} />}
       {Boolean(note) && <Notice icon={MessageSquareText} message={note} />}
       {!club.settings.autoConfirm && <Notice message={t("wizard.confirm.needsApproval")} />}
     </>

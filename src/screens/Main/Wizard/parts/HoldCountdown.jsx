@@ -1,5 +1,4 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import { HOLD_DURATION_MS } from "@khazri/domain/tableStatus";
 import AppText from "@components/AppText";
 import useNow from "@hooks/useNow";
@@ -18,12 +17,7 @@ const HoldCountdown = ({ tableLabel, expiresAt, align }) => {
   const isEnding = seconds > 0 && seconds <= WARNING_SECONDS;
 
   return (
-    <AppText
-      variant="small"
-      color={isEnding ? "warning" : "textMuted"}
-      align={align}
-      style={styles.text}
-    >
+    <AppText variant="small" color={isEnding ? "warning" : "textMuted"} align={align}>
       {seconds > 0
         ? t("wizard.hold.active", { table: tableLabel, time: formatCountdown(seconds) })
         : t("wizard.hold.lapsed")}
@@ -32,7 +26,3 @@ const HoldCountdown = ({ tableLabel, expiresAt, align }) => {
 };
 
 export default HoldCountdown;
-
-const styles = StyleSheet.create({
-  text: { fontVariant: ["tabular-nums"] },
-});

@@ -4,7 +4,9 @@ import colors from "@assets/colors";
 import spacing, { radii } from "@assets/spacing";
 import AdminBadge from "@components/AdminBadge";
 import AppText from "@components/AppText";
+import Button from "@components/Button";
 import ScreenHeader from "@components/ScreenHeader";
+import { stepOpened } from "../draftReducer";
 import { useWizard } from "../WizardContext";
 import { REBOOK_STEP, STEP_ORDER } from "../wizardSteps";
 
@@ -12,12 +14,25 @@ const STEP_COUNT = STEP_ORDER.length;
 
 const StepHeader = () => {
   const { t } = useTranslation();
-  const { draft, isAdmin, hasPreviousStep, submission } = useWizard();
-  const isNumbered = draft.step !== REBOOK_STEP;
+  const { draft, dispatch, isAdmin, hasPreviousStep, submission } = useWizard();
   const stepNumber = STEP_ORDER.indexOf(draft.step) + 1;
-  const leading = hasPreviousStep ? "back" : "close";
+  const idleLeading = hasPreviousStep ? "back" : "close";
+  const leading = submission.isSending ? "none" : idleLeading;
 
-  const counter = isNumbered && (
+  if (draft.step === REBOOK_STEP) {
+    const editButton = (
+      <Button
+        label={t("wizard.rebook.edit")}
+        variant="text"
+        size="small"
+        isDisabled={submission.isLocked}
+        onPress={() => dispatch(stepOpened("date"))}
+      />
+    );
+    return <ScreenHeader title={t("wizard.rebook.header")} leading={leading} right={editButton} />;
+  }
+
+  const counter = (
     <AppText aria-hidden variant="small" color="textMuted">
       {`${stepNumber} / ${STEP_COUNT}`}
     </AppText>
@@ -26,22 +41,20 @@ const StepHeader = () => {
   return (
     <>
       <ScreenHeader
-        title={isNumbered ? t("wizard.title") : t("wizard.rebook.header")}
-        leading={submission.isSending ? "none" : leading}
+        title={t("wizard.title")}
+        leading={leading}
         right={isAdmin ? <AdminBadge /> : counter}
       />
-      {isNumbered && (
-        <View
-          accessible
-          role="progressbar"
-          aria-label={t("wizard.progress", { number: stepNumber, total: STEP_COUNT })}
-          style={styles.progress}
-        >
-          {STEP_ORDER.map((step, index) => (
-            <View key={step} style={[styles.segment, index < stepNumber && styles.reached]} />
-          ))}
-        </View>
-      )}
+      <View
+        accessible
+        role="progressbar"
+        aria-label={t("wizard.progress", { number: stepNumber, total: STEP_COUNT })}
+        style={styles.progress}
+      >
+        {STEP_ORDER.map((step, index) => (
+          <View key={step} style={[styles.segment, index < stepNumber && styles.reached]} />
+        ))}
+      </View>
     </>
   );
 };

@@ -52,7 +52,7 @@ const TableSuggestions = ({ onPick }) => {
           {table.label}
         </AppText>
         <AppText variant="caption" color="textMuted">
-          {`${hallName} · ${seats}`}
+          {`${hallName}\n${seats}`}
         </AppText>
         <AppText variant="smallStrong" style={styles.price}>
           {price}

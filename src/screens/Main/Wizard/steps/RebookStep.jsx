@@ -1,9 +1,8 @@
-import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import { useTranslation } from "react-i18next";
 import { listNights } from "@khazri/domain/nightAvailability";
 import BottomBar from "@components/BottomBar";
 import Button from "@components/Button";
-import { stepOpened, tableChangeRequested } from "../draftReducer";
+import { tableChangeRequested } from "../draftReducer";
 import useNightChoice from "../hooks/useNightChoice";
 import DraftReceipt from "../parts/DraftReceipt";
 import LostTableNotice from "../parts/LostTableNotice";
@@ -67,14 +66,6 @@ const RebookStep = () => {
       ) : (
         <NightAlternatives state={night.state} alternatives={night.alternatives} />
       )}
-      <Button
-        label={t("wizard.rebook.edit")}
-        icon={SlidersHorizontal}
-        variant="secondary"
-        size="small"
-        isDisabled={isLocked}
-        onPress={() => dispatch(stepOpened("date"))}
-      />
     </StepFrame>
   );
 };

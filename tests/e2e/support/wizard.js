@@ -1,0 +1,46 @@
+import { getNightDate } from "../../../dev/seed/seedTimes.js";
+import { getButton } from "./navigation";
+
+/** A night on which the seed books no table. */
+export const NIGHT_OFFSET = 8;
+
+export const getTable = (page, label) =>
+  page.getByRole("button", { name: new RegExp(`^${label},`) });
+
+export const getHeading = (page, name) => page.getByRole("heading", { name, exact: true });
+
+export const pressContinue = (page) => getButton(page, "Continue").click();
+
+export const pickNight = (page, nightOffset = NIGHT_OFFSET) => {
+  const day = Number(getNightDate(Date.now(), nightOffset).slice(-2));
+  return page.getByRole("button", { name: new RegExp(`^\\w{3} ${day} \\w{3}$`) }).click();
+};
+
+/** From Home, opens the wizard and picks the night NIGHT_OFFSET. */
+export const openDateStep = async (page) => {
+  await getButton(page, "Reserve").click();
+  await pickNight(page);
+};
+
+/** Continues with T12 from the date step. */
+export const openGuestsStep = async (page) => {
+  await pressContinue(page);
+  await getTable(page, "T12").click();
+  await pressContinue(page);
+};
+
+/** Continues from the guests step, ordering two fruit platters at 50 ₼. */
+export const openConfirmStep = async (page) => {
+  await pressContinue(page);
+  await getButton(page, "Food").click();
+  await getButton(page, "Increase: Fruit platter").click();
+  await getButton(page, "Increase: Fruit platter").click();
+  await pressContinue(page);
+};
+
+/** From Home, fills every step and stops before Reserve. */
+export const fillWizard = async (page) => {
+  await openDateStep(page);
+  await openGuestsStep(page);
+  await openConfirmStep(page);
+};
