@@ -1,4 +1,5 @@
 export const ENTRY_CODE_LENGTH = 6;
+export const BARCODE_LENGTH = 12;
 
 /** Omits characters that are misread as one another: 0 O Q, 1 I L, 2 Z, 5 S, 6 G, 8 B, U V. */
 export const ENTRY_CODE_ALPHABET = "ACDEFHJKMNPRTWXY3479";

@@ -1,5 +1,6 @@
-import { randomBytes, randomInt, scrypt, timingSafeEqual } from "node:crypto";
+import { randomBytes, scrypt, timingSafeEqual } from "node:crypto";
 import { promisify } from "node:util";
+import { generateRandomText } from "../core/randomText.js";
 
 /** scrypt's N. A chosen password needs the full cost; a random one is protected by its entropy. */
 const CHOSEN_PASSWORD_COST = 2 ** 15;
@@ -44,13 +45,10 @@ export const verifyPassword = async (password, passwordHash) => {
   return timingSafeEqual(key, Buffer.from(expectedKey, "base64url"));
 };
 
-const pickCharacter = (alphabet) => alphabet[randomInt(alphabet.length)];
-
 /** Has 49 random bits and starts with a letter, so spreadsheets keep it as text. */
 export const generateTemporaryPassword = () =>
-  Array.from({ length: TEMPORARY_PASSWORD_LENGTH }, (_, index) =>
-    pickCharacter(index === 0 ? LETTERS : LETTERS_AND_DIGITS),
-  ).join("");
+  generateRandomText(LETTERS, 1) +
+  generateRandomText(LETTERS_AND_DIGITS, TEMPORARY_PASSWORD_LENGTH - 1);
 
 export const hashTemporaryPassword = (password) => createHash(password, TEMPORARY_PASSWORD_COST);
 

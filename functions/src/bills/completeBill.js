@@ -1,17 +1,18 @@
 import { getCardLastDigits } from "@khazri/domain/cards";
-import { amountSchema, createIntegerSchema, idSchema } from "@khazri/domain/fieldSchemas";
+import { BARCODE_LENGTH } from "@khazri/domain/entryCode";
+import { amountSchema, idSchema } from "@khazri/domain/fieldSchemas";
+import { expectedTotalSchema } from "@khazri/domain/reservationSchemas";
 import * as v from "valibot";
 import { readCardSnapshot } from "../cards/cardDocuments.js";
 import { addLedgerEntry } from "../cards/ledger.js";
 import { commitOnce } from "../core/commitOnce.js";
 import { writeIfUnchanged } from "../core/conflicts.js";
-import { generateDigits } from "../core/generateDigits.js";
+import { generateDigits } from "../core/randomText.js";
 import { assertExpectedTotal } from "../reservations/orderPricing.js";
 import { readAvailability, releaseReservationTable } from "../reservations/tableAvailability.js";
 import { billRefusals } from "./billRefusals.js";
 import { addBillAuditEvent, readOpenBill, rebuildBill } from "./openBill.js";
 
-const BARCODE_LENGTH = 12;
 const NO_CARD_PAYMENT = { cardAmount: 0, paidCardId: null, paidCardLastDigits: null };
 
 /** A duplicate fails the commit, and the next attempt generates another barcode. */
@@ -49,7 +50,7 @@ export const completeBill = {
     v.object({
       clientRequestId: idSchema,
       reservationId: idSchema,
-      expectedTotal: createIntegerSchema(0, Number.MAX_SAFE_INTEGER),
+      expectedTotal: expectedTotalSchema,
       memberCardId: v.nullish(idSchema),
       cardAmount: v.nullish(amountSchema),
     }),

@@ -1,13 +1,18 @@
 import { CARD_GRADIENTS, getDefaultGradientName, maskCardNumber } from "@khazri/domain/cards";
+import { getUserReference } from "../accounts/accountDocuments.js";
 import { addAuditEvent } from "../core/audit.js";
-import { readDocument } from "../core/documents.js";
+import { parseSnapshot, readDocument } from "../core/documents.js";
 import { cardRefusals } from "./cardRefusals.js";
 import { addCardWithOpeningBalance } from "./ledger.js";
 
 const getCardNumberReference = (database, cardNumber) => database.doc(`cardNumbers/${cardNumber}`);
 
-export const readCardSnapshot = async (database, memberCardId) => {
-  const snapshot = await database.doc(`memberCards/${memberCardId}`).get();
+export const getCardReference = (database, memberCardId) =>
+  database.doc(`memberCards/${memberCardId}`);
+
+/** @param {import("../core/prefetch.js").Reader} [reader] */
+export const readCardSnapshot = async (database, memberCardId, reader = database) => {
+  const [snapshot] = await reader.getAll(getCardReference(database, memberCardId));
   if (!snapshot.exists) {
     throw cardRefusals.cardNotFound({ memberCardId });
   }
@@ -19,13 +24,18 @@ export const readCardNumbers = async (database, userId) => {
   return cards.docs.map((card) => card.get("cardNumber"));
 };
 
+export const findCardByNumber = async (database, cardNumber) => {
+  const query = database.collection("memberCards").where("cardNumber", "==", cardNumber).limit(1);
+  return (await query.get()).docs.map(parseSnapshot)[0] ?? null;
+};
+
 /** Checks the cards too, since one that was written outside `addMemberCard` has no index entry. */
 export const isCardNumberTaken = async (database, cardNumber) => {
-  const [indexEntry, cards] = await Promise.all([
+  const [indexEntry, card] = await Promise.all([
     getCardNumberReference(database, cardNumber).get(),
-    database.collection("memberCards").where("cardNumber", "==", cardNumber).limit(1).get(),
+    findCardByNumber(database, cardNumber),
   ]);
-  return indexEntry.exists || !cards.empty;
+  return indexEntry.exists || card !== null;
 };
 
 /**
@@ -62,7 +72,7 @@ export const addMemberCard = (writer, context, card) => {
 
 /** Labels the event with the card's holder, unless the account is deleted, and its last digits. */
 export const addCardAuditEvent = async (writer, context, card, details) => {
-  const holder = await readDocument(context.database.doc(`users/${card.userId}`));
+  const holder = await readDocument(getUserReference(context.database, card.userId));
   addAuditEvent(writer, context, {
     subjectId: card.id,
     subjectLabel: [holder?.displayName, maskCardNumber(card.cardNumber)].filter(Boolean).join(" "),

@@ -3,11 +3,6 @@ import { formatMoney } from "@khazri/domain/money";
 import { defineRefusals } from "../core/refusal.js";
 
 export const cardRefusals = defineRefusals({
-  memberNotFound: ({ userId }) => ({
-    status: "not-found",
-    message: `User ${userId} does not exist.`,
-    detail: { az: "Üzv tapılmadı.", en: "Member not found.", ru: "Член клуба не найден." },
-  }),
   cardNotFound: ({ memberCardId }) => ({
     status: "not-found",
     message: `Member card ${memberCardId} does not exist.`,

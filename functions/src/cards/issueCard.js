@@ -5,7 +5,8 @@ import { createSearchTokens } from "@khazri/domain/search";
 import * as v from "valibot";
 import { commitOnce } from "../core/commitOnce.js";
 import { writeIfUnchanged } from "../core/conflicts.js";
-import { generateDigits } from "../core/generateDigits.js";
+import { generateDigits } from "../core/randomText.js";
+import { readMemberSnapshot } from "../members/memberChecks.js";
 import {
   addCardAuditEvent,
   addMemberCard,
@@ -34,10 +35,7 @@ export const issueCard = {
       const { database } = context;
       const { userId, gradientName } = input;
       // The user is read before the cards, so its precondition also covers the card count.
-      const userSnapshot = await database.doc(`users/${userId}`).get();
-      if (!userSnapshot.exists) {
-        throw cardRefusals.memberNotFound({ userId });
-      }
+      const userSnapshot = await readMemberSnapshot(database, userId);
       const cardNumbers = await readCardNumbers(database, userId);
       if (cardNumbers.length >= MAX_CARD_COUNT) {
         throw cardRefusals.tooManyCards({ maxCardCount: MAX_CARD_COUNT });

@@ -1,8 +1,8 @@
 import { getBusinessDate } from "@khazri/domain/businessDate";
-import { ENTRY_CODE_LENGTH, normalizeTypedCode } from "@khazri/domain/entryCode";
+import { BARCODE_LENGTH, ENTRY_CODE_LENGTH, normalizeTypedCode } from "@khazri/domain/entryCode";
 import { doorRefusals } from "./doorRefusals.js";
 
-const BARCODE_PATTERN = /^\d{12}$/;
+const BARCODE_PATTERN = new RegExp(`^\\d{${BARCODE_LENGTH}}$`);
 const MAX_MATCH_COUNT = 20;
 
 const getCodeFilter = (scannedCode) => {

@@ -1,17 +1,21 @@
 import { isRootUser } from "@khazri/domain/roles";
 import { getLoginReference, getUserReference } from "../accounts/accountDocuments.js";
 import { accountRefusals } from "../accounts/accountRefusals.js";
-import { cardRefusals } from "../cards/cardRefusals.js";
 import { parseSnapshot, readDocument } from "../core/documents.js";
 import { memberRefusals } from "./memberRefusals.js";
 
+export const readMemberSnapshot = async (database, userId) => {
+  const snapshot = await getUserReference(database, userId).get();
+  if (!snapshot.exists) {
+    throw memberRefusals.memberNotFound({ userId });
+  }
+  return snapshot;
+};
+
 /** Resolves with `{ snapshot, member }` of an existing user other than root. */
 export const readEditableMember = async (database, userId) => {
-  const snapshot = await getUserReference(database, userId).get();
+  const snapshot = await readMemberSnapshot(database, userId);
   const member = parseSnapshot(snapshot);
-  if (!member) {
-    throw cardRefusals.memberNotFound({ userId });
-  }
   if (isRootUser(member)) {
     throw accountRefusals.rootProtected();
   }

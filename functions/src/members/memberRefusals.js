@@ -1,6 +1,11 @@
 import { defineRefusals } from "../core/refusal.js";
 
 export const memberRefusals = defineRefusals({
+  memberNotFound: ({ userId }) => ({
+    status: "not-found",
+    message: `User ${userId} does not exist.`,
+    detail: { az: "Üzv tapılmadı.", en: "Member not found.", ru: "Член клуба не найден." },
+  }),
   unknownCardNumber: () => ({
     status: "not-found",
     message: "cardNumber belongs to no existing user.",

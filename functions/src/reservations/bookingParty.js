@@ -1,10 +1,9 @@
+import { getUserReference } from "../accounts/accountDocuments.js";
+import { readCardSnapshot } from "../cards/cardDocuments.js";
+import { cardRefusals } from "../cards/cardRefusals.js";
 import { coreRefusals } from "../core/coreRefusals.js";
 import { parseSnapshot } from "../core/documents.js";
-import { cardRefusals } from "../cards/cardRefusals.js";
 import { reservationRefusals } from "./reservationRefusals.js";
-
-export const getCardReference = (database, memberCardId) =>
-  database.doc(`memberCards/${memberCardId}`);
 
 const getMemberFields = (user) => ({
   userId: user.id,
@@ -19,7 +18,7 @@ const readCardOwner = async (reader, { database, caller }, { userId }) => {
   if (!caller.isAdmin) {
     throw coreRefusals.adminRequired();
   }
-  const [snapshot] = await reader.getAll(database.doc(`users/${userId}`));
+  const [snapshot] = await reader.getAll(getUserReference(database, userId));
   if (!snapshot.exists || snapshot.get("disabled")) {
     throw reservationRefusals.memberDisabled({ userId });
   }
@@ -34,11 +33,7 @@ export const readBookingParty = async (reader, context, input) => {
       ? { userId: null, guestName, guestPhone: guestPhone ?? null }
       : getMemberFields(context.caller);
   }
-  const [snapshot] = await reader.getAll(getCardReference(context.database, memberCardId));
-  const card = parseSnapshot(snapshot);
-  if (!card) {
-    throw cardRefusals.cardNotFound({ memberCardId });
-  }
+  const card = parseSnapshot(await readCardSnapshot(context.database, memberCardId, reader));
   const owner = await readCardOwner(reader, context, card);
   if (card.blocked) {
     throw cardRefusals.cardBlocked(card);

@@ -14,10 +14,11 @@ import {
   requestedLinesSchema,
 } from "@khazri/domain/reservationSchemas";
 import * as v from "valibot";
+import { getCardReference } from "../cards/cardDocuments.js";
 import { runConditionalBatch, writeIfUnchanged } from "../core/conflicts.js";
 import { coreRefusals } from "../core/coreRefusals.js";
 import { deriveId, getSettingsReference, parseSettings } from "../core/documents.js";
-import { getCardReference, readBookingParty } from "./bookingParty.js";
+import { readBookingParty } from "./bookingParty.js";
 import {
   assertBelowTableLimit,
   assertBookingRateAllowed,

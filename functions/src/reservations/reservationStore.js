@@ -1,19 +1,14 @@
-import { randomBytes, randomInt } from "node:crypto";
+import { randomBytes } from "node:crypto";
 import { getBusinessDate } from "@khazri/domain/businessDate";
 import { ENTRY_CODE_ALPHABET, ENTRY_CODE_LENGTH } from "@khazri/domain/entryCode";
 import { addAuditEvent } from "../core/audit.js";
 import { runConditionalBatch, writeIfUnchanged } from "../core/conflicts.js";
 import { parseSnapshot } from "../core/documents.js";
+import { generateRandomText } from "../core/randomText.js";
 import { reservationRefusals } from "./reservationRefusals.js";
 import { occupyTable } from "./tableAvailability.js";
 
 const QR_TOKEN_BYTE_COUNT = 18;
-
-const generateEntryCode = () =>
-  Array.from(
-    { length: ENTRY_CODE_LENGTH },
-    () => ENTRY_CODE_ALPHABET[randomInt(ENTRY_CODE_ALPHABET.length)],
-  ).join("");
 
 export const getReservationReference = (database, reservationId) =>
   database.doc(`reservations/${reservationId}`);
@@ -67,7 +62,7 @@ export const addReservation = (writer, context, availabilitySnapshot, { id, ...f
     createdAt: new Date(now),
     createdBy: caller.id,
     qrToken: randomBytes(QR_TOKEN_BYTE_COUNT).toString("base64url"),
-    entryCode: generateEntryCode(),
+    entryCode: generateRandomText(ENTRY_CODE_ALPHABET, ENTRY_CODE_LENGTH),
   });
   occupyTable(writer, availabilitySnapshot, { id, businessDate, tableId: fields.tableId });
   auditAdminWrite(writer, context, { id, ...fields }, fields.hasDiscount ? fields.discount : null);

@@ -1,9 +1,9 @@
 import { sweepReservations } from "../../../functions/src/reservations/closeReservations.js";
 import { doorHost, guest, manager, otherGuest } from "../support/clubFixture.js";
+import { countOutcomes } from "../support/countOutcomes.js";
 import { setUpTestServer } from "../support/createTestServer.js";
 import {
   atTime,
-  countOutcomes,
   createReservationRequests,
   T12_AVAILABILITY_PATH,
 } from "../support/reservationRequests.js";

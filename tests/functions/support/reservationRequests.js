@@ -8,7 +8,6 @@ import {
   toIsoTime,
   writeDocuments,
 } from "./clubFixture.js";
-import { getErrorCode } from "./createTestServer.js";
 
 export const SATURDAY = "2027-01-16";
 export const T12_AVAILABILITY_PATH = "tableAvailability/2027-01-16_T12";
@@ -27,15 +26,6 @@ const buildBookingRequest = (overrides) => ({
   orderLines: [],
   ...overrides,
 });
-
-/** Resolves with how many of `requests` ended in each error code, or were "accepted". */
-export const countOutcomes = async (requests) => {
-  const counts = {};
-  for (const outcome of await Promise.all(requests.map(getErrorCode))) {
-    counts[outcome] = (counts[outcome] ?? 0) + 1;
-  }
-  return counts;
-};
 
 /** Resolves with the HttpsError that `request` rejects with. */
 export const getRefusal = (request) =>
