@@ -16,9 +16,10 @@ service cloud.firestore {
     }
 
     // An ID token stays valid for up to an hour after its user is disabled or revoked.
+    // verifiedAt is when the server checked the password; auth_time can be up to an hour later.
     function hasActiveSession(user) {
       return user.get('disabled', false) == false
-        && request.auth.token.auth_time * 1000
+        && request.auth.token.get('verifiedAt', request.auth.token.auth_time) * 1000
           >= user.get('sessionsValidFrom', timestamp.value(0)).toMillis();
     }
 

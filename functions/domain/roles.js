@@ -16,5 +16,5 @@ export const getAccessLevel = ({ role, isRestricted }) => {
   return isRestricted ? "staff" : "manager";
 };
 
-/** @param {number} signedInAt The token's `auth_time`, in epoch milliseconds. */
+/** @param {number} signedInAt When the session began, in epoch milliseconds. */
 export const isSessionRevoked = (user, signedInAt) => signedInAt < (user.sessionsValidFrom ?? 0);

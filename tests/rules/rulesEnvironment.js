@@ -6,7 +6,7 @@ import { doc, setLogLevel, writeBatch } from "firebase/firestore";
 const SIGNED_IN_AT = Date.parse("2027-01-16T12:00:00Z");
 const admin = { role: "admin" };
 
-/** Each caller's `users` document (null if deleted) and role claim. The key is the uid. */
+/** Each caller's `users` document (null if deleted) and token claims. The key is the uid. */
 const CALLERS = {
   owner: { user: { role: "guest", language: "az" }, claim: "guest" },
   otherGuest: { user: { role: "guest" }, claim: "guest" },
@@ -19,6 +19,11 @@ const CALLERS = {
   revokedAdmin: {
     user: { ...admin, sessionsValidFrom: new Date(SIGNED_IN_AT + 1000) },
     claim: "admin",
+  },
+  lateExchangeAdmin: {
+    user: { ...admin, sessionsValidFrom: new Date(SIGNED_IN_AT) },
+    claim: "admin",
+    verifiedAt: SIGNED_IN_AT - 1000,
   },
   deletedAdmin: { user: null, claim: "admin" },
 };
@@ -42,6 +47,7 @@ const createCallerContext = (environment, callerName) =>
     : environment.authenticatedContext(callerName, {
         role: CALLERS[callerName].claim,
         auth_time: SIGNED_IN_AT / 1000,
+        verifiedAt: (CALLERS[callerName].verifiedAt ?? SIGNED_IN_AT) / 1000,
       });
 
 /** Loads firestore.rules into a new emulator project, and resets the callers before each test. */

@@ -15,8 +15,12 @@ export const revokeRefreshTokens = (auth, userId) =>
 
 export const deleteAuthUser = (auth, userId) => auth.deleteUser(userId).catch(ignoreMissingUser);
 
-/** The role goes on the Auth user: a claim inside the custom token would outlive a demotion. */
-export const createSignInToken = async (auth, { id, role }) => {
+/**
+ * The role goes on the Auth user: a claim inside the custom token would outlive a demotion. The
+ * token carries `verifiedAt` (epoch seconds), since it can be exchanged for an hour and `auth_time`
+ * is the time of that exchange: one kept from before a password reset would start a valid session.
+ */
+export const createSignInToken = async ({ auth, now }, { id, role }) => {
   const authUser = await auth.getUser(id).catch(ignoreMissingUser);
   if (!authUser) {
     await auth.createUser({ uid: id }).catch(ignoreAuthError("auth/uid-already-exists"));
@@ -24,5 +28,5 @@ export const createSignInToken = async (auth, { id, role }) => {
   if (authUser?.customClaims?.role !== role) {
     await setRoleClaim(auth, id, role);
   }
-  return auth.createCustomToken(id);
+  return auth.createCustomToken(id, { verifiedAt: Math.floor(now / 1000) });
 };

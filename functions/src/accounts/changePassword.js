@@ -36,6 +36,6 @@ export const changePassword = {
       });
     });
     await revokeRefreshTokens(auth, caller.id);
-    return { customToken: await createSignInToken(auth, caller) };
+    return { customToken: await createSignInToken(context, caller) };
   },
 };

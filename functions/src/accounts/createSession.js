@@ -33,7 +33,7 @@ export const createSession = {
   access: "anyone",
   schema: loginSchema,
   handler: async ({ loginIdentifier, password }, context) => {
-    const { database, auth, clientAddress } = context;
+    const { database, clientAddress } = context;
     const login = normalizeLogin(loginIdentifier);
     const subject = getLoginSubject(login);
     const throttles = [
@@ -52,6 +52,6 @@ export const createSession = {
     if (credentials.isUnclaimed) {
       await getCredentialsReference(database, user.id).update({ isUnclaimed: false });
     }
-    return { customToken: await createSignInToken(auth, user) };
+    return { customToken: await createSignInToken(context, user) };
   },
 };

@@ -12,7 +12,8 @@ export const authorizeCaller = (access, user, token) => {
   if (user?.disabled) {
     throw coreRefusals.accountDisabled();
   }
-  if (!user || isSessionRevoked(user, token.auth_time * 1000)) {
+  const signedInAt = (token.verifiedAt ?? token.auth_time) * 1000;
+  if (!user || isSessionRevoked(user, signedInAt)) {
     throw coreRefusals.sessionRevoked();
   }
   if (user.mustChangePassword && access !== "signedIn") {

@@ -22,7 +22,7 @@ export const coreRefusals = defineRefusals({
   }),
   sessionRevoked: () => ({
     status: "unauthenticated",
-    message: "The user is deleted, or auth_time is before sessionsValidFrom.",
+    message: "The user is deleted, or the session began before sessionsValidFrom.",
     detail: {
       az: "Sessiyanız bitib. Yenidən daxil olun.",
       en: "Your session has ended. Sign in again.",

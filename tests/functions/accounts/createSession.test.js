@@ -45,7 +45,15 @@ test("puts the role on the Auth user and not in the custom token", async () => {
   const { customToken } = await requestSession(server, "nigar", PASSWORD);
 
   expect((await server.auth.getUser("nigar")).customClaims).toEqual({ role: "admin" });
-  expect(decodeCustomToken(customToken).claims).toBeUndefined();
+  expect(decodeCustomToken(customToken).claims.role).toBeUndefined();
+});
+
+test("puts the time of the password check in the custom token", async () => {
+  const options = { now: Date.parse("2027-01-16T19:00:00.900Z") };
+
+  const { customToken } = await requestSession(server, "nigar", PASSWORD, options);
+
+  expect(decodeCustomToken(customToken).claims).toEqual({ verifiedAt: 1_800_126_000 });
 });
 
 test.each([

@@ -10,6 +10,13 @@ import { parseBakuTime, writeClubFixture } from "./clubFixture.js";
 /** Saturday afternoon, before the fixture's night opens. */
 export const DEFAULT_NOW = parseBakuTime("2027-01-16 15:00");
 
+const buildToken = ({ id, role, claims }) => ({
+  uid: id,
+  role,
+  auth_time: DEFAULT_NOW / 1000,
+  ...claims,
+});
+
 /** Runs the real handlers in-process against a new emulator project with the club fixture. */
 export const createTestServer = async () => {
   const projectId = `demo-${randomUUID().slice(0, 18)}`;
@@ -23,12 +30,12 @@ export const createTestServer = async () => {
     database,
     auth,
 
-    /** `caller` is a user of the fixture, or null for a signed-out request. */
+    /** `caller` is a user of the fixture, with any further token `claims`; null is signed out. */
     call: (operationName, caller, data, { now = DEFAULT_NOW, clientAddress = "127.0.0.1" } = {}) =>
       executeOperation(operations[operationName], {
         operationName,
         data: { language: "en", ...data },
-        token: caller && { uid: caller.id, role: caller.role, auth_time: DEFAULT_NOW / 1000 },
+        token: caller && buildToken(caller),
         database,
         auth,
         now,
