@@ -9,7 +9,8 @@ import * as operations from "./src/operations.js";
 import { sweepNight } from "./src/sweep/sweepNight.js";
 
 initializeApp();
-setGlobalOptions({ region: "europe-west3", maxInstances: 10 });
+// Four password hashes at once take 128 MiB on top of the runtime, too much for the default 256.
+setGlobalOptions({ region: "europe-west3", memory: "512MiB", concurrency: 80, maxInstances: 10 });
 
 const createCallable = (operationName, operation) =>
   onCall((request) =>
@@ -80,6 +81,6 @@ export const {
   updateTable,
 } = callables;
 
-export const runNightSweep = onSchedule("every 1 minutes", () =>
+export const runNightSweep = onSchedule({ schedule: "every 1 minutes", maxInstances: 1 }, () =>
   sweepNight({ database: getFirestore(), now: Date.now() }),
 );

@@ -8,11 +8,12 @@ import {
   normalizeLogin,
 } from "./accountDocuments.js";
 import { accountRefusals } from "./accountRefusals.js";
+import { assertAddressAllowed, recordAddressFailure } from "./addressThrottle.js";
 import { createSignInToken } from "./authUsers.js";
 import { verifyPassword } from "./passwords.js";
 import { getLoginSubject, recordAttempt, withdrawAttempt } from "./throttle.js";
 
-const MAX_FAILURES_PER_ADDRESS = 10;
+const MAX_FAILURES_PER_LOGIN_AND_ADDRESS = 10;
 const MAX_FAILURES_PER_LOGIN = 100;
 
 /** Read in place of a real id, so that an unknown login takes as many reads as a known one. */
@@ -37,12 +38,14 @@ export const createSession = {
     const login = normalizeLogin(loginIdentifier);
     const subject = getLoginSubject(login);
     const throttles = [
-      { subject, clientAddress, limit: MAX_FAILURES_PER_ADDRESS },
+      { subject, clientAddress, limit: MAX_FAILURES_PER_LOGIN_AND_ADDRESS },
       { subject, limit: MAX_FAILURES_PER_LOGIN },
     ];
+    await assertAddressAllowed(context);
     await recordAttempt(context, throttles);
     const { user, credentials } = await readAccount(database, login);
     if (!(await verifyPassword(password, credentials?.passwordHash))) {
+      await recordAddressFailure(context);
       throw accountRefusals.invalidCredentials();
     }
     await withdrawAttempt(context, throttles);

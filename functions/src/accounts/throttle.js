@@ -1,10 +1,11 @@
 import { MINUTE_MS } from "@khazri/domain/businessDate";
 import { FieldValue } from "firebase-admin/firestore";
+import { runConditionalBatch, writeIfUnchanged } from "../core/conflicts.js";
 import { deriveId } from "../core/documents.js";
 import { listLogins } from "./accountDocuments.js";
 import { accountRefusals } from "./accountRefusals.js";
 
-const WINDOW_MS = 15 * MINUTE_MS;
+export const WINDOW_MS = 15 * MINUTE_MS;
 
 /**
  * @typedef {object} Throttle At most `limit` attempts in any 15 minutes.
@@ -23,21 +24,21 @@ const getThrottleReference = (database, { subject, clientAddress }) =>
 const listRecentAttempts = (snapshot, now) =>
   (snapshot.get("attemptTimes") ?? []).filter((time) => time > now - WINDOW_MS);
 
+export const createThrottleRefusal = (retryAfterMs) =>
+  accountRefusals.tooManyAttempts({ retryAfterMinutes: Math.ceil(retryAfterMs / MINUTE_MS) });
+
 /** Counts an attempt before it runs, so parallel requests cannot pass a limit; or refuses it. */
 export const recordAttempt = ({ database, now }, throttles) =>
-  database.runTransaction(async (transaction) => {
-    const snapshots = await transaction.getAll(
+  runConditionalBatch({ database }, async (reader, batch) => {
+    const snapshots = await reader.getAll(
       ...throttles.map((throttle) => getThrottleReference(database, throttle)),
     );
     throttles.forEach(({ subject, limit }, index) => {
       const attemptTimes = listRecentAttempts(snapshots[index], now);
       if (attemptTimes.length >= limit) {
-        const retryAfterMs = Math.min(...attemptTimes) + WINDOW_MS - now;
-        throw accountRefusals.tooManyAttempts({
-          retryAfterMinutes: Math.ceil(retryAfterMs / MINUTE_MS),
-        });
+        throw createThrottleRefusal(Math.min(...attemptTimes) + WINDOW_MS - now);
       }
-      transaction.set(snapshots[index].ref, {
+      writeIfUnchanged(batch, snapshots[index], {
         subjectHash: deriveId(subject),
         attemptTimes: [...attemptTimes, now],
         expiresAt: new Date(now + WINDOW_MS),
@@ -51,7 +52,7 @@ export const withdrawAttempt = ({ database, now }, throttles) => {
   for (const throttle of throttles) {
     batch.set(
       getThrottleReference(database, throttle),
-      { attemptTimes: FieldValue.arrayRemove(now) },
+      { attemptTimes: FieldValue.arrayRemove(now), expiresAt: new Date(now + WINDOW_MS) },
       { merge: true },
     );
   }

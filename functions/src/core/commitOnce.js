@@ -1,18 +1,11 @@
+import { HOUR_MS } from "@khazri/domain/businessDate";
 import { retryOnConflict } from "./conflicts.js";
+import { coreRefusals } from "./coreRefusals.js";
 import { deriveId, readDocument } from "./documents.js";
-import { defineRefusals, Refusal } from "./refusal.js";
+import { Refusal } from "./refusal.js";
 
-const replayRefusals = defineRefusals({
-  requestIdReused: ({ clientRequestId }) => ({
-    status: "already-exists",
-    message: `clientRequestId ${clientRequestId} was already committed with different input.`,
-    detail: {
-      az: "Bu əməliyyat artıq başqa məlumatlarla icra olunub. Təkrarlamazdan əvvəl nəticəni yoxlayın.",
-      en: "This already went through with different details. Check the result before repeating it.",
-      ru: "Операция уже выполнена с другими данными. Проверьте результат, прежде чем повторять.",
-    },
-  }),
-});
+/** A TTL policy deletes a result after this time; a later replay would run as a new request. */
+const RESULT_LIFETIME_MS = 30 * 24 * HOUR_MS;
 
 /**
  * Commits the writes of `addWrites` at most once per caller and `input.clientRequestId`. The
@@ -28,7 +21,7 @@ export const commitOnce = (input, { database, caller, operationName, now }, addW
   const readStoredResponse = async () => {
     const storedResult = await readDocument(reference);
     if (storedResult && storedResult.inputHash !== inputHash) {
-      throw replayRefusals.requestIdReused(input);
+      throw coreRefusals.requestIdReused(input);
     }
     return storedResult?.response;
   };
@@ -37,7 +30,8 @@ export const commitOnce = (input, { database, caller, operationName, now }, addW
     const batch = database.batch();
     try {
       const response = (await addWrites(batch)) ?? {};
-      await batch.create(reference, { inputHash, response, createdAt: new Date(now) }).commit();
+      const expiresAt = new Date(now + RESULT_LIFETIME_MS);
+      await batch.create(reference, { inputHash, response, expiresAt }).commit();
       return response;
     } catch (error) {
       // A concurrent copy of this request can cause the refusal, as by spending the balance.

@@ -65,6 +65,15 @@ export const coreRefusals = defineRefusals({
       ru: "Это может сделать только менеджер.",
     },
   }),
+  requestIdReused: ({ clientRequestId }) => ({
+    status: "already-exists",
+    message: `clientRequestId ${clientRequestId} was already committed with different input.`,
+    detail: {
+      az: "Bu əməliyyat artıq başqa məlumatlarla icra olunub. Təkrarlamazdan əvvəl nəticəni yoxlayın.",
+      en: "This already went through with different details. Check the result before repeating it.",
+      ru: "Операция уже выполнена с другими данными. Проверьте результат, прежде чем повторять.",
+    },
+  }),
   concurrentChange: () => ({
     status: "aborted",
     message: "The documents changed concurrently on every attempt.",

@@ -22,6 +22,9 @@ import { queueRefusals } from "./queueRefusals.js";
 /** Checked without a precondition, so concurrent joins can exceed it slightly. */
 const MAX_QUEUE_LENGTH = 300;
 
+/** Every waiting phone reads each change of the list, so one guest's joins are limited. */
+const MAX_JOINS_PER_NIGHT = 10;
+
 const assertQueueAccepts = async ({ database, now }, { guestCount, allowsEarlyJoin = false }) => {
   const businessDate = getBusinessDate(now);
   const [settings, queue] = await Promise.all([
@@ -59,12 +62,17 @@ export const joinQueue = {
         return { queueEntryId: snapshot.id };
       }
       await assertQueueAccepts(context, { guestCount });
+      const joinCount = (snapshot.get("joinCount") ?? 0) + 1;
+      if (joinCount > MAX_JOINS_PER_NIGHT) {
+        throw queueRefusals.queueJoinLimitReached({ maxJoinCount: MAX_JOINS_PER_NIGHT });
+      }
 
       addWaitingEntry(batch, context, snapshot, {
         userId: caller.id,
         guestName: caller.displayName,
         guestPhone: caller.phone ?? null,
         guestCount,
+        joinCount,
       });
       return { queueEntryId: snapshot.id };
     }),

@@ -27,7 +27,7 @@ export const addListRemoval = (writer, database, entrySnapshot) =>
 /**
  * Adds a waiting entry at the end of tonight's queue, replacing any earlier one in `entrySnapshot`.
  *
- * @param {{ userId, guestName, guestPhone, guestCount }} party
+ * @param {{ userId, guestName, guestPhone, guestCount, joinCount? }} party
  */
 export const addWaitingEntry = (writer, { database, now }, entrySnapshot, party) => {
   const businessDate = getBusinessDate(now);

@@ -29,6 +29,15 @@ export const queueRefusals = defineRefusals({
       ru: "Очередь заполнена. Попробуйте чуть позже.",
     },
   }),
+  queueJoinLimitReached: ({ maxJoinCount }) => ({
+    status: "resource-exhausted",
+    message: `The user has joined the queue ${maxJoinCount} times on this business date.`,
+    detail: {
+      az: "Bu gecə növbəyə həddən çox qoşulmusunuz. Girişdəki əməkdaşa yaxınlaşın.",
+      en: "You have joined the queue too many times tonight. Please ask the host at the door.",
+      ru: "Сегодня вы слишком часто вставали в очередь. Обратитесь к хостес у входа.",
+    },
+  }),
   queuePartyTooLarge: ({ guestCount, maxGuestCount }) => ({
     status: "failed-precondition",
     message: `guestCount ${guestCount} exceeds the limit of ${maxGuestCount}.`,

@@ -125,3 +125,23 @@ describe("throttle", () => {
     expect(outcomes).toEqual(["invalidCredentials", "tooManyAttempts"]);
   });
 });
+
+describe("an address with 300 failures over different logins", () => {
+  beforeEach(async () => {
+    await getSignInOutcome(server, "first", "wrong");
+    const counters = await server.database.collection("throttles").orderBy("failureCount").get();
+    await counters.docs[0].ref.update({ failureCount: 299 });
+    await getSignInOutcome(server, "last", "wrong");
+  });
+
+  test("is refused", async () => {
+    expect(await getSignInOutcome(server, "nigar", PASSWORD)).toBe("tooManyAttempts");
+  });
+
+  test.each([
+    ["another address", { clientAddress: "192.0.2.1" }],
+    ["the next quarter of an hour", { now: DEFAULT_NOW + 15 * 60_000 }],
+  ])("does not affect %s", async (_case, options) => {
+    expect(await getSignInOutcome(server, "nigar", PASSWORD, options)).toBe("accepted");
+  });
+});

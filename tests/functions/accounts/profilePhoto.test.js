@@ -25,6 +25,14 @@ test.each([
   expect(await getErrorCode(setPhoto(bytes))).toBe(expectedOutcome);
 });
 
+test("refuses the 11th photo within 15 minutes", async () => {
+  for (let index = 0; index < 10; index += 1) {
+    await setPhoto(buildJpeg(6));
+  }
+
+  expect(await getErrorCode(setPhoto(buildJpeg(6)))).toBe("tooManyAttempts");
+});
+
 test("removes the photo", async () => {
   await setPhoto(buildJpeg(6));
 

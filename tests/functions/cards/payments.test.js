@@ -68,6 +68,14 @@ describe("topUpCard", () => {
     expect(await topUpCard(5000, { clientRequestId: "same" })).toEqual(firstReply);
   });
 
+  test("the result that answers a replay expires after 30 days", async () => {
+    await topUpCard(100);
+
+    expect(await server.readCollection("requestResults")).toMatchObject([
+      { expiresAt: Date.parse("2027-02-15T11:00:00Z") },
+    ]);
+  });
+
   test("a replay in another language returns the first result", async () => {
     const firstReply = await topUpCard(5000, { clientRequestId: "same" });
 

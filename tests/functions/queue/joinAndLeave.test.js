@@ -57,6 +57,15 @@ describe("joinQueue", () => {
     expect(await getErrorCode(joinQueue(guest))).toBe("queueFull");
   });
 
+  test("is refused for the 11th time in one night", async () => {
+    for (let index = 0; index < 10; index += 1) {
+      await joinQueue(guest);
+      await leaveQueue(guest);
+    }
+
+    expect(await getErrorCode(joinQueue(guest))).toBe("queueJoinLimitReached");
+  });
+
   test("after leaving goes to the back", async () => {
     await joinQueue(guest);
     const otherId = await joinQueue(otherGuest);
