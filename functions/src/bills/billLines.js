@@ -54,3 +54,7 @@ export const applyShortfall = (orderLines, minSpend) => {
   const unitPrice = calculateShortfall({ subtotal, minSpend });
   return unitPrice > 0 ? [...orderedLines, { ...SHORTFALL_LINE, unitPrice }] : orderedLines;
 };
+
+/** Recalculates the shortfall line, if the bill has one, so that it is never paid on top of orders. */
+export const refreshShortfall = (orderLines, minSpend) =>
+  orderLines.some(isShortfallLine) ? applyShortfall(orderLines, minSpend) : orderLines;

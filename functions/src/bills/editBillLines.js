@@ -16,6 +16,7 @@ import {
   applyShortfall,
   createCustomLine,
   isShortfallLine,
+  refreshShortfall,
   setLineQty,
 } from "./billLines.js";
 import { billRefusals } from "./billRefusals.js";
@@ -33,7 +34,6 @@ const describeLine = ({ name, qty, unitPrice }) => ({
 
 /**
  * Commits the lines that `editLines` derives from the stored ones, so concurrent edits all apply.
- * A shortfall line follows each edit, so that the guest never pays it on top of later orders.
  *
  * @param {(reservation: object) => { orderLines: object[], auditedChange: object }} editLines
  */
@@ -42,9 +42,7 @@ const commitLineEdit = (input, context, editLines) =>
     const { reservation, snapshot } = await readOpenBill(context, input.reservationId);
     const { orderLines, auditedChange } = await editLines(reservation);
     const bill = rebuildBill(reservation, {
-      orderLines: orderLines.some(isShortfallLine)
-        ? applyShortfall(orderLines, reservation.minSpend)
-        : orderLines,
+      orderLines: refreshShortfall(orderLines, reservation.minSpend),
     });
     writeIfUnchanged(batch, snapshot, bill);
     addBillAuditEvent(batch, context, reservation, auditedChange);

@@ -7,6 +7,7 @@ import {
   requestedLinesSchema,
 } from "@khazri/domain/reservationSchemas";
 import * as v from "valibot";
+import { refreshShortfall } from "../bills/billLines.js";
 import { getSettingsReference, parseSettings } from "../core/documents.js";
 import {
   assertExpectedTotal,
@@ -81,12 +82,13 @@ export const updatePreOrder = {
   handler: ({ reservationId, orderLines: requestedLines, expectedTotal }, context) =>
     changeReservation(context, reservationId, async (reservation, reader) => {
       assertActionAllowed("updatePreOrder", reservation, context);
-      const orderLines = await readPricedLines(
+      const pricedLines = await readPricedLines(
         reader,
         context.database,
         requestedLines,
         reservation.orderLines,
       );
+      const orderLines = refreshShortfall(pricedLines, reservation.minSpend);
       const bill = buildBill({ ...reservation, orderLines });
       assertExpectedTotal(bill, expectedTotal);
       return bill;

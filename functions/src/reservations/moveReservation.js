@@ -1,6 +1,8 @@
 import { idSchema } from "@khazri/domain/fieldSchemas";
 import * as v from "valibot";
+import { refreshShortfall } from "../bills/billLines.js";
 import { getSettingsReference, parseSettings } from "../core/documents.js";
+import { buildBill } from "./orderPricing.js";
 import { changeReservation, listReservationReferences } from "./reservationStore.js";
 import { assertActionAllowed, assertPartyFits } from "./ruleChecks.js";
 import { getAvailabilityReference, reoccupyTable, vacateTable } from "./tableAvailability.js";
@@ -31,6 +33,7 @@ export const moveReservation = {
       const tableFields = await readTableFields(database, table);
       reoccupyTable(batch, newAvailability, { ...reservation, ...tableFields });
       vacateTable(batch, oldAvailability, reservation);
-      return tableFields;
+      const orderLines = refreshShortfall(reservation.orderLines, table.minSpend);
+      return { ...tableFields, ...buildBill({ ...reservation, orderLines }) };
     }),
 };
