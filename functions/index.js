@@ -60,6 +60,7 @@ export const {
   removeBillLine,
   removeProfilePhoto,
   removeQueueEntry,
+  replaceCard,
   reportCrash,
   resetMemberPassword,
   reverseTopUp,

@@ -22,10 +22,14 @@ const indexBy = (documents, fieldName) =>
       .map((document) => [document[fieldName], document]),
   );
 
+/** A replaced card still answers to its former numbers, or its balance would be imported again. */
+const listCardVersions = ({ userId, cardNumber, formerCardNumbers = [] }) =>
+  [cardNumber, ...formerCardNumbers].map((number) => ({ userId, cardNumber: number }));
+
 const readStoredMembers = async (database) => {
   const [users, cards] = await Promise.all([
     readFields(database.collection("users"), ["displayName", "phone", "username"]),
-    readFields(database.collection("memberCards"), ["userId", "cardNumber"]),
+    readFields(database.collection("memberCards"), ["userId", "cardNumber", "formerCardNumbers"]),
   ]);
   const cardNumbersByUserId = new Map();
   for (const { userId, cardNumber } of cards) {
@@ -35,7 +39,7 @@ const readStoredMembers = async (database) => {
     usersById: indexBy(users, "id"),
     usersByPhone: indexBy(users, "phone"),
     usersByUsername: indexBy(users, "username"),
-    cardsByNumber: indexBy(cards, "cardNumber"),
+    cardsByNumber: indexBy(cards.flatMap(listCardVersions), "cardNumber"),
     cardNumbersByUserId,
   };
 };

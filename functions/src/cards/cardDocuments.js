@@ -1,11 +1,10 @@
 import { CARD_GRADIENTS, getDefaultGradientName, maskCardNumber } from "@khazri/domain/cards";
 import { getUserReference } from "../accounts/accountDocuments.js";
 import { addAuditEvent } from "../core/audit.js";
-import { parseSnapshot, readDocument } from "../core/documents.js";
+import { readDocument } from "../core/documents.js";
+import { addCardNumber } from "./cardNumbers.js";
 import { cardRefusals } from "./cardRefusals.js";
 import { addCardWithOpeningBalance } from "./ledger.js";
-
-const getCardNumberReference = (database, cardNumber) => database.doc(`cardNumbers/${cardNumber}`);
 
 export const getCardReference = (database, memberCardId) =>
   database.doc(`memberCards/${memberCardId}`);
@@ -17,25 +16,6 @@ export const readCardSnapshot = async (database, memberCardId, reader = database
     throw cardRefusals.cardNotFound({ memberCardId });
   }
   return snapshot;
-};
-
-export const readCardNumbers = async (database, userId) => {
-  const cards = await database.collection("memberCards").where("userId", "==", userId).get();
-  return cards.docs.map((card) => card.get("cardNumber"));
-};
-
-export const findCardByNumber = async (database, cardNumber) => {
-  const query = database.collection("memberCards").where("cardNumber", "==", cardNumber).limit(1);
-  return (await query.get()).docs.map(parseSnapshot)[0] ?? null;
-};
-
-/** Checks the cards too, since one that was written outside `addMemberCard` has no index entry. */
-export const isCardNumberTaken = async (database, cardNumber) => {
-  const [indexEntry, card] = await Promise.all([
-    getCardNumberReference(database, cardNumber).get(),
-    findCardByNumber(database, cardNumber),
-  ]);
-  return indexEntry.exists || card !== null;
 };
 
 /**
@@ -66,7 +46,7 @@ export const addMemberCard = (writer, context, card) => {
     blocked: false,
   };
   addCardWithOpeningBalance(writer, context, fields, openingBalance);
-  writer.create(getCardNumberReference(database, cardNumber), { memberCardId: id });
+  addCardNumber(writer, database, { cardNumber, memberCardId: id });
   return id;
 };
 

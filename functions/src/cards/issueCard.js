@@ -5,22 +5,12 @@ import { createSearchTokens } from "@khazri/domain/search";
 import * as v from "valibot";
 import { commitOnce } from "../core/commitOnce.js";
 import { writeIfUnchanged } from "../core/conflicts.js";
-import { generateDigits } from "../core/randomText.js";
 import { readMemberSnapshot } from "../members/memberChecks.js";
-import {
-  addCardAuditEvent,
-  addMemberCard,
-  isCardNumberTaken,
-  readCardNumbers,
-} from "./cardDocuments.js";
+import { addCardAuditEvent, addMemberCard } from "./cardDocuments.js";
+import { chooseCardNumber, readCardNumbers } from "./cardNumbers.js";
 import { cardRefusals } from "./cardRefusals.js";
 
 const MAX_CARD_COUNT = 20;
-const CARD_NUMBER_PREFIX = "9940";
-const RANDOM_DIGIT_COUNT = 12;
-
-/** A duplicate fails the commit, and the next attempt generates another number. */
-const generateCardNumber = () => CARD_NUMBER_PREFIX + generateDigits(RANDOM_DIGIT_COUNT);
 
 export const issueCard = {
   access: "admin",
@@ -40,11 +30,8 @@ export const issueCard = {
       if (cardNumbers.length >= MAX_CARD_COUNT) {
         throw cardRefusals.tooManyCards({ maxCardCount: MAX_CARD_COUNT });
       }
-      if (input.cardNumber && (await isCardNumberTaken(database, input.cardNumber))) {
-        throw cardRefusals.cardNumberTaken();
-      }
 
-      const cardNumber = input.cardNumber ?? generateCardNumber();
+      const cardNumber = await chooseCardNumber(database, input.cardNumber);
       const card = { userId, cardNumber, gradientName, cardIndex: cardNumbers.length };
       const memberCardId = addMemberCard(batch, context, card);
       writeIfUnchanged(batch, userSnapshot, {

@@ -1,7 +1,7 @@
 import { cardNumberSchema } from "@khazri/domain/memberSchemas";
 import * as v from "valibot";
 import { getUserReference } from "../accounts/accountDocuments.js";
-import { findCardByNumber } from "../cards/cardDocuments.js";
+import { findCardByNumber } from "../cards/cardNumbers.js";
 import { cardRefusals } from "../cards/cardRefusals.js";
 import { readDocument } from "../core/documents.js";
 import { reservationRefusals } from "../reservations/reservationRefusals.js";

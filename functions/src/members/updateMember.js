@@ -4,7 +4,7 @@ import { ACTIVE_STATUSES } from "@khazri/domain/reservationStatus";
 import { createSearchTokens } from "@khazri/domain/search";
 import * as v from "valibot";
 import { getLoginReference, listLogins } from "../accounts/accountDocuments.js";
-import { readCardNumbers } from "../cards/cardDocuments.js";
+import { readCardNumbers } from "../cards/cardNumbers.js";
 import { addAuditEvent } from "../core/audit.js";
 import { retryOnConflict, writeIfUnchanged } from "../core/conflicts.js";
 import { assertLoginsAvailable, readEditableMember } from "./memberChecks.js";
