@@ -14,7 +14,7 @@ export default [
       database
         .doc("users/leyla")
         .update({ announcementsReadAt: new Date(Date.now() - READ_AGE_MS) }),
-    run: async ({ page, app, t, capture, database }) => {
+    run: async ({ page, app, t, capture, database, readDocument }) => {
       await getButton(page, "Caspian Sessions").waitFor();
       await openAnnouncements(page, t);
       await capture("announcements");
@@ -22,6 +22,8 @@ export default [
       await getButton(page, "Caspian Sessions").click();
       await capture("announcements-detail");
 
+      const { photoUrl } = await readDocument("userPhotos/leyla");
+      await database.doc("announcements/jazz-mugham").update({ imageUrl: photoUrl });
       await app.evaluateFakes((fakes) => fakes.notifier.setPermission("denied"));
       await database.doc("announcements/caspian-sessions").delete();
       await page.getByText(t("announcements.missingTitle")).waitFor();

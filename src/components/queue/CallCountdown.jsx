@@ -10,19 +10,15 @@ import Animated, {
 import { getCallExpiryTime, QUEUE_CALL_TIMEOUT_MS } from "@khazri/domain/queueRules";
 import colors from "@assets/colors";
 import motion from "@assets/motion";
-import { radii } from "@assets/spacing";
+import spacing, { radii } from "@assets/spacing";
+import formatCountdown from "@utils/formatCountdown";
 import AppText from "../AppText";
 import QueueRing from "./QueueRing";
 import useQueueClock from "./useQueueClock";
 
 const REPEAT_FOREVER = -1;
 /** The scale that each halo reaches at the peak of a pulse. */
-const HALO_SCALES = [1.16, 1.36];
-
-const formatCountdown = (durationMs) => {
-  const seconds = Math.ceil(durationMs / 1000);
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, "0")}`;
-};
+const HALO_SCALES = [1.12, 1.28];
 
 const Halo = ({ color, peakScale }) => {
   const scale = useSharedValue(1);
@@ -77,7 +73,7 @@ const CallCountdown = ({ queueEntry, haloColor }) => {
 export default CallCountdown;
 
 const styles = StyleSheet.create({
-  countdown: { alignSelf: "center" },
+  countdown: { alignSelf: "center", marginVertical: spacing.sm },
   halo: { borderRadius: radii.pill, pointerEvents: "none" },
   ring: { backgroundColor: colors.background },
   time: { fontVariant: ["tabular-nums"] },

@@ -48,6 +48,8 @@ const Queue = () => {
 
   return (
     <Screen
+      // Each phase starts at the top, wherever the last one was scrolled to.
+      key={phase}
       glow={glow}
       header={<TabHeader title={t("queue.title")} right={isOffline ? <OfflineTag /> : liveTag} />}
       contentStyle={styles.content}
