@@ -139,3 +139,14 @@ test("a guest changes the pre-order and keeps the table", async () => {
   await expect(page.getByTestId("receipt")).toContainText("352.00");
   expect(await readUpcomingReservation()).toMatchObject({ tableId: "T4", total: 35200 });
 });
+
+test("a link to someone else's reservation shows that it is not found", async () => {
+  const app = await openList("anna");
+  await app.evaluateFakes(({ notifier }, url) => {
+    notifier.setPermission("granted");
+    return notifier.show({ id: "link", title: "Link", body: url, url });
+  }, `khazri://reservations/${UPCOMING_ID}`);
+  await app.page.getByTestId("notification-banner").click();
+
+  await expect(app.page.getByText("Reservation not found")).toBeVisible();
+});

@@ -4,7 +4,9 @@ import { getNightTime } from "../../seed/seedTimes.js";
 
 const UPCOMING_PATH = `reservations/${RESERVATION_IDS.leylaUpcoming}`;
 
-const pressButton = (page, name) => page.getByRole("button", { name, exact: true }).click();
+const getButton = (page, name) => page.getByRole("button", { name, exact: true });
+
+const pressButton = (page, name) => getButton(page, name).click();
 
 const openList = ({ page, t }) =>
   page.getByRole("tab", { name: t("common.tabs.reservations") }).click();
@@ -14,17 +16,19 @@ const openCard = async (page, name) => {
   await page.getByTestId("receipt").waitFor();
 };
 
+/** Opens any reservation by its link, through a press on a notification. */
+const openLink = async ({ app, page }, reservationId) => {
+  await app.evaluateFakes(({ notifier }, url) => {
+    notifier.setPermission("granted");
+    return notifier.show({ id: "link", title: "Link", body: url, url });
+  }, `khazri://reservations/${reservationId}`);
+  await page.getByTestId("notification-banner").click();
+};
+
 const closeSheet = async ({ page, t }) => {
   await pressButton(page, t("ui.close"));
   await page.getByRole("dialog").waitFor({ state: "hidden" });
 };
-
-const waitForStatus = ({ page, t }, status) =>
-  page
-    .getByText(t(`reservation.status.${status}`), { exact: true })
-    .filter({ visible: true })
-    .first()
-    .waitFor();
 
 export default [
   {
@@ -64,7 +68,7 @@ export default [
       await closeSheet(context);
 
       await database.doc(UPCOMING_PATH).update({ status: "seated" });
-      await waitForStatus(context, "seated");
+      await page.getByText(t("reservation.entry.reentryHint")).waitFor();
       await capture("reservation-seated");
       await pressButton(page, t("ui.back"));
       await openCard(page, /S5/);
@@ -95,6 +99,18 @@ export default [
         await capture(`reservation-${name}`);
         await pressButton(page, t("ui.back"));
       }
+    },
+  },
+  {
+    name: "new",
+    username: "leyla",
+    run: async (context) => {
+      const { page, t, capture } = context;
+      await openLink(context, RESERVATION_IDS.leylaPaid);
+      await pressButton(page, t("reservation.actions.bookAgain"));
+      await pressButton(page, t("wizard.submit.label", { table: "T10" }));
+      await page.getByText(t("reservation.detail.booked.confirmed")).waitFor();
+      await capture("reservation-new");
     },
   },
   {
@@ -153,20 +169,33 @@ export default [
     },
   },
   {
+    name: "links",
+    username: "leyla",
+    run: async (context) => {
+      const { page, app, t, capture } = context;
+      await openLink(context, RESERVATION_IDS.leylaCancelledByClub);
+      await page.getByTestId("receipt").waitFor();
+      await capture("reservation-cancelled-by-club");
+      await pressButton(page, t("ui.back"));
+      await openLink(context, RESERVATION_IDS.ilqarPaid);
+      await page.getByText(t("reservation.notFound.title")).waitFor();
+      await capture("reservation-not-found");
+      await pressButton(page, t("ui.back"));
+      await app.stallBackend();
+      await openLink(context, "unknown");
+      await capture("reservation-loading");
+      await app.goOffline();
+      await page.getByText(t("common.offlineTitle")).waitFor();
+      await capture("reservation-uncached-offline");
+    },
+  },
+  {
     name: "admin",
     username: "manager",
-    prepare: (backend) =>
-      addReservation(backend, { id: "admin-own", userId: "manager", status: "pending" }),
     run: async (context) => {
-      const { page, t, capture, database } = context;
-      await openList(context);
-      await openCard(page, /T12/);
-      await database.doc("reservations/admin-own").update({
-        userId: "aysel",
-        guestName: "Aysel Quliyeva",
-        note: "Birthday, cake at midnight",
-      });
-      await page.getByText(/Birthday/).waitFor();
+      const { page, t, capture } = context;
+      await openLink(context, RESERVATION_IDS.tonightPending);
+      await page.getByTestId("receipt").waitFor();
       await capture("reservation-admin-pending");
       await pressButton(page, t("reservation.actions.decline"));
       await capture("reservation-admin-decline");
@@ -174,11 +203,13 @@ export default [
       await pressButton(page, t("reservation.actions.changeArrivalTime"));
       await capture("reservation-admin-time");
       await closeSheet(context);
-      for (const status of ["confirmed", "seated"]) {
-        await database.doc("reservations/admin-own").update({ status });
-        await waitForStatus(context, status);
-        await capture(`reservation-admin-${status}`);
-      }
+      await pressButton(page, t("reservation.actions.confirm"));
+      await getButton(page, t("reservation.actions.checkIn")).waitFor();
+      await capture("reservation-admin-confirmed");
+      await pressButton(page, t("ui.back"));
+      await openLink(context, RESERVATION_IDS.tonightSeated);
+      await getButton(page, t("reservation.actions.editBill")).waitFor();
+      await capture("reservation-admin-seated");
     },
   },
 ];
