@@ -1,12 +1,11 @@
-import { useEffect, useRef, useState } from "react";
+import { useState } from "react";
 import { getBusinessDate } from "@khazri/domain/businessDate";
 import Calendar from "lucide-react-native/icons/calendar";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
 import spacing, { radii } from "@assets/spacing";
+import useCenteredItem from "@hooks/useCenteredItem";
 import useFormatters from "@hooks/useFormatters";
-import useItemLayouts from "@hooks/useItemLayouts";
 import useNow from "@hooks/useNow";
 import Chip from "../Chip";
 import ChipRow from "../ChipRow";
@@ -28,20 +27,8 @@ const NightChips = ({
   const { t } = useTranslation();
   const { getNightParts } = useFormatters();
   const tonight = getBusinessDate(useNow());
-  const rowRef = useRef(null);
-  const isMotionReduced = useReducedMotion();
-  const [layouts, createLayoutHandler] = useItemLayouts();
+  const [rowProps, createLayoutHandler] = useCenteredItem(selectedDate);
   const [isCalendarVisible, setIsCalendarVisible] = useState(false);
-  const [rowWidth, setRowWidth] = useState(0);
-  const { x = 0, width = 0 } = layouts[selectedDate] ?? {};
-  const centeredOffset = rowWidth > 0 ? Math.max(x + (width - rowWidth) / 2, 0) : 0;
-
-  useEffect(() => {
-    rowRef.current.scrollTo({
-      x: centeredOffset,
-      animated: !isMotionReduced,
-    });
-  }, [centeredOffset, isMotionReduced]);
 
   const formatChipLabel = (date) => {
     const { weekday, day } = getNightParts(date);
@@ -51,12 +38,7 @@ const NightChips = ({
 
   return (
     <View style={styles.row}>
-      <ChipRow
-        ref={rowRef}
-        isFullBleed={false}
-        onLayout={(event) => setRowWidth(event.nativeEvent.layout.width)}
-        style={styles.chips}
-      >
+      <ChipRow {...rowProps} isFullBleed={false} style={styles.chips}>
         {[...new Set([...dates, selectedDate])].sort().map((date) => (
           <Chip
             key={date}

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import * as v from "valibot";
 import { createMoneyInputSchema } from "@khazri/domain/money";
+import { calculateTotals } from "@khazri/domain/totals";
 import Button from "@components/Button";
 import Divider from "@components/Divider";
 import ListRow from "@components/ListRow";
@@ -14,19 +15,20 @@ import useSchemaForm from "@hooks/useSchemaForm";
 import { billAdjusted } from "../draftReducer";
 import { useWizard } from "../WizardContext";
 
-const discountSchema = v.object({ discount: createMoneyInputSchema() });
-
 /** A manager's service-charge switch and discount. */
 const BillControls = () => {
   const { t } = useTranslation();
-  const { formatAmount, formatMoney } = useFormatters();
-  const { draft, dispatch, submission } = useWizard();
+  const { formatMoneyInput, formatMoney } = useFormatters();
+  const { draft, dispatch, bill, submission } = useWizard();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const form = useSchemaForm(discountSchema, { discount: "" });
+  const maximum = calculateTotals({ ...bill, discount: 0 }).total;
+  const form = useSchemaForm(v.object({ discount: createMoneyInputSchema({ maximum }) }), {
+    discount: "",
+  });
   const hasDiscount = draft.discount > 0;
 
   const openSheet = () => {
-    form.reset({ discount: hasDiscount ? formatAmount(draft.discount) : "" });
+    form.reset({ discount: hasDiscount ? formatMoneyInput(draft.discount) : "" });
     setIsSheetVisible(true);
   };
 

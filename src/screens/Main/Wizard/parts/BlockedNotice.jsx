@@ -3,6 +3,7 @@ import CalendarOff from "lucide-react-native/icons/calendar-off";
 import Phone from "lucide-react-native/icons/phone";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { formatPhone } from "@khazri/domain/phone";
 import Button from "@components/Button";
 import Sheet from "@components/Sheet";
@@ -49,6 +50,7 @@ const BlockedNotice = () => {
           icon={CalendarOff}
           title={phone && formatPhone(phone)}
           message={t("wizard.blocked.message")}
+          style={styles.message}
         />
       </Sheet>
     </ClosedFrame>
@@ -56,3 +58,7 @@ const BlockedNotice = () => {
 };
 
 export default BlockedNotice;
+
+const styles = StyleSheet.create({
+  message: { paddingVertical: 0, paddingHorizontal: 0 },
+});

@@ -20,7 +20,7 @@ import SoldOutNotice from "./SoldOutNotice";
 const DraftReceipt = ({ children }) => {
   const { t } = useTranslation();
   const { formatPrice } = useFormatters();
-  const { club, draft, choice, bill, party, now } = useWizard();
+  const { club, draft, choice, bill, party, now, isAdmin } = useWizard();
   const { startAt, guests } = draft;
   const { label: tableLabel, minSpend } = choice.table;
   const minimumTotal = calculateMinimumTotal({ ...bill, minSpend });
@@ -43,7 +43,7 @@ const DraftReceipt = ({ children }) => {
   return (
     <>
       <SoldOutNotice />
-      {isPastDeadline && (
+      {isPastDeadline && !isAdmin && (
         <Notice tone="warning" isBoxed message={t("wizard.confirm.deadlinePassed", times)} />
       )}
       <Receipt

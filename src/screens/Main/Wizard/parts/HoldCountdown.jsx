@@ -10,14 +10,14 @@ const formatCountdown = (seconds) =>
   `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, "0")}`;
 
 /** It keeps its own clock, so that only this line renders every second. */
-const HoldCountdown = ({ tableLabel, expiresAt, align }) => {
+const HoldCountdown = ({ tableLabel, expiresAt }) => {
   const { t } = useTranslation();
   const remainingMs = Math.min(expiresAt - useNow(SECOND_MS), HOLD_DURATION_MS);
   const seconds = Math.ceil(remainingMs / SECOND_MS);
   const isEnding = seconds > 0 && seconds <= WARNING_SECONDS;
 
   return (
-    <AppText variant="small" color={isEnding ? "warning" : "textMuted"} align={align}>
+    <AppText variant="small" color={isEnding ? "warning" : "textMuted"}>
       {seconds > 0
         ? t("wizard.hold.active", { table: tableLabel, time: formatCountdown(seconds) })
         : t("wizard.hold.lapsed")}

@@ -1,37 +1,25 @@
 import Calendar from "lucide-react-native/icons/calendar";
-import { useEffect, useRef, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
 import { getBusinessDate } from "@khazri/domain/businessDate";
 import spacing from "@assets/spacing";
 import ChipRow from "@components/ChipRow";
 import NightCalendarSheet from "@components/night/NightCalendarSheet";
 import SectionHeader from "@components/SectionHeader";
+import useCenteredItem from "@hooks/useCenteredItem";
 import useFormatters from "@hooks/useFormatters";
-import useItemLayouts from "@hooks/useItemLayouts";
 import { useWizard } from "../WizardContext";
 import NightTile from "./NightTile";
-
-/** How much of the earlier tiles stays in view after scrolling to the selected one. */
-const SCROLL_MARGIN = 164;
 
 /** `tileMarks` replaces `marks` on the tiles; the calendar's legend explains only `marks`. */
 const NightPicker = ({ dates, marks, tileMarks = marks }) => {
   const { t } = useTranslation();
   const { getNightParts } = useFormatters();
   const { draft, now, submission, pickNight } = useWizard();
-  const rowRef = useRef(null);
-  const isMotionReduced = useReducedMotion();
-  const [layouts, createLayoutHandler] = useItemLayouts();
+  const [rowProps, createLayoutHandler] = useCenteredItem(draft.businessDate);
   const [isCalendarVisible, setIsCalendarVisible] = useState(false);
-  const selectedX = layouts[draft.businessDate]?.x ?? 0;
   const tonight = getBusinessDate(now);
-
-  useEffect(() => {
-    const x = Math.max(selectedX - SCROLL_MARGIN, 0);
-    rowRef.current.scrollTo({ x, animated: !isMotionReduced });
-  }, [selectedX, isMotionReduced]);
 
   return (
     <View style={styles.picker}>
@@ -42,7 +30,7 @@ const NightPicker = ({ dates, marks, tileMarks = marks }) => {
         actionIcon={Calendar}
         onAction={() => setIsCalendarVisible(true)}
       />
-      <ChipRow ref={rowRef}>
+      <ChipRow {...rowProps}>
         {dates.map((date) => (
           <NightTile
             key={date}

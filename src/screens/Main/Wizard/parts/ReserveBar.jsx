@@ -1,17 +1,22 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import spacing from "@assets/spacing";
 import AppText from "@components/AppText";
 import BottomBar from "@components/BottomBar";
 import Button from "@components/Button";
 import Notice from "@components/Notice";
 import OfflineNotice from "@components/OfflineNotice";
 import useConnection from "@hooks/useConnection";
+import useFormatters from "@hooks/useFormatters";
 import { useWizard } from "../WizardContext";
 import HoldCountdown from "./HoldCountdown";
 
+/** It repeats the total, which a long receipt pushes off a small screen. */
 const ReserveBar = ({ isDisabled = false }) => {
   const { t } = useTranslation();
   const { isOffline } = useConnection();
-  const { hold, choice, submission, submit } = useWizard();
+  const { formatMoney } = useFormatters();
+  const { bill, hold, choice, submission, submit } = useWizard();
   const { isSending, isLocked, unresolvedError } = submission;
   const tableLabel = choice.table.label;
 
@@ -25,14 +30,21 @@ const ReserveBar = ({ isDisabled = false }) => {
           message={t("wizard.submit.unresolvedMessage")}
         />
       )}
-      {isSending && (
-        <AppText aria-live="polite" variant="small" color="textMuted" align="center">
-          {t("wizard.submit.sending", { table: tableLabel })}
-        </AppText>
-      )}
       {!isLocked && <OfflineNotice message={t("wizard.offlineDraft")} />}
-      {!isLocked && !isOffline && hold && (
-        <HoldCountdown tableLabel={tableLabel} expiresAt={hold.expiresAt} align="center" />
+      {!isDisabled && (
+        <View style={styles.summary}>
+          <AppText variant="smallStrong">
+            {t("wizard.submit.total", { total: formatMoney(bill.total) })}
+          </AppText>
+          {isSending && (
+            <AppText aria-live="polite" variant="small" color="textMuted">
+              {t("wizard.submit.sending", { table: tableLabel })}
+            </AppText>
+          )}
+          {!isLocked && hold && (
+            <HoldCountdown tableLabel={tableLabel} expiresAt={hold.expiresAt} />
+          )}
+        </View>
       )}
       <Button
         label={
@@ -47,3 +59,12 @@ const ReserveBar = ({ isDisabled = false }) => {
 };
 
 export default ReserveBar;
+
+const styles = StyleSheet.create({
+  summary: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    columnGap: spacing.md,
+  },
+});
