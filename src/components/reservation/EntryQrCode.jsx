@@ -23,9 +23,8 @@ const EntryQrCode = ({ reservation, maxSize, backgroundColor, codeStyle }) => {
 
   return (
     <View style={styles.container}>
-      <View accessible role="img" aria-label={t("reservation.entry.qrLabel")}>
+      <View testID="entry-qr" accessible role="img" aria-label={t("reservation.entry.qrLabel")}>
         <QRCode
-          testID="entry-qr"
           value={reservation.qrToken}
           size={size}
           quietZone={(size * MARGIN_MODULE_COUNT) / CODE_MODULE_COUNT}
