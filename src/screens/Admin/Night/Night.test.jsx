@@ -1,0 +1,130 @@
+import { screen } from "@testing-library/react-native";
+import { Linking } from "react-native";
+import { getResourceKey } from "@redux/resourceKey";
+import { buildManagerProfile, buildReservation, parseBakuTime } from "@tests/app/support/builders";
+import { mockFunctions, rejectWithRefusal } from "@tests/app/support/mockFunctions";
+import { FAILED, LOADING, renderScreen } from "@tests/app/support/renderScreen";
+import Night from "./Night";
+
+const getListKey = (businessDate) => getResourceKey("nightReservations", { businessDate });
+const getButton = (name) => screen.getByRole("button", { name });
+
+const pendingReservation = buildReservation({ status: "pending", note: "Cake at midnight" });
+const seatedReservation = buildReservation({
+  id: "seated",
+  status: "seated",
+  guestName: "İlqar Qasımov",
+  guestPhone: "+994552345678",
+  memberCardNumber: "9940120063127408",
+  entryCode: "HJ47CD",
+  tableId: "T1",
+  guests: 3,
+});
+
+const renderNight = (reservations, { resources, ...options } = {}) =>
+  renderScreen(Night, {
+    resources: {
+      profile: buildManagerProfile(),
+      [getListKey("2027-01-16")]: reservations,
+      [getResourceKey("waitingEntryIds", { businessDate: "2027-01-16" })]: ["a", "b"],
+      ...resources,
+    },
+    ...options,
+  });
+
+describe("states", () => {
+  test("shows a skeleton while loading", async () => {
+    await renderNight(LOADING);
+    expect(screen.getByRole("progressbar")).toBeOnTheScreen();
+  });
+
+  test("says when no one is expected", async () => {
+    await renderNight([]);
+    expect(screen.getByText("No one is expected")).toBeOnTheScreen();
+  });
+
+  test("offers a retry after a failure", async () => {
+    await renderNight(FAILED);
+    expect(getButton("Retry")).toBeOnTheScreen();
+  });
+
+  test("keeps the loaded list offline, with its actions disabled", async () => {
+    await renderNight([pendingReservation], { isOffline: true });
+    expect(screen.getByText("Offline")).toBeOnTheScreen();
+    expect(getButton("Confirm")).toBeDisabled();
+  });
+});
+
+test("counts the guests who are in and the parties in the queue", async () => {
+  await renderNight([pendingReservation, seatedReservation]);
+  expect(screen.getByLabelText("Guests in: 3")).toBeOnTheScreen();
+  expect(screen.getByLabelText("In queue: 2")).toBeOnTheScreen();
+});
+
+test("a request shows its pre-order and note", async () => {
+  await renderNight([pendingReservation]);
+  expect(screen.getByText("Pre-order 180 ₼ · minimum 250 ₼")).toBeOnTheScreen();
+  expect(screen.getByText("2 × Prosecco")).toBeOnTheScreen();
+  expect(screen.getByText("“Cake at midnight”")).toBeOnTheScreen();
+});
+
+test.each(["ilqar", "ILQAR", "ılqar", "QASIMOV", "055 234", "7408", "hj47cd"])(
+  "the search %s finds the party in another tab",
+  async (query) => {
+    const { user } = await renderNight([pendingReservation, seatedReservation]);
+    await user.paste(screen.getByRole("searchbox"), query);
+    expect(screen.getByText("İlqar Qasımov")).toBeOnTheScreen();
+    expect(screen.queryByText("Leyla Məmmədova")).toBeNull();
+  },
+);
+
+test("a refused confirmation shows the server's reason", async () => {
+  mockFunctions({ confirmReservation: () => rejectWithRefusal("wrongStatus", "It is cancelled.") });
+  const { user } = await renderNight([pendingReservation]);
+  await user.press(getButton("Confirm"));
+  expect(await screen.findByText("It is cancelled.")).toBeOnTheScreen();
+});
+
+test("the tab stays after its last request is confirmed", async () => {
+  const { deliverResource } = await renderNight([pendingReservation]);
+  await deliverResource(getListKey("2027-01-16"), [buildReservation()]);
+  expect(screen.getByText("Nothing to confirm")).toBeOnTheScreen();
+});
+
+test("the phone button dials the guest", async () => {
+  const openUrl = jest.spyOn(Linking, "openURL").mockResolvedValue();
+  const { user } = await renderNight([pendingReservation]);
+  await user.press(getButton("Phone Leyla Məmmədova"));
+  expect(openUrl).toHaveBeenCalledWith("tel:+994501234567");
+});
+
+test("the clock button opens the time picker", async () => {
+  const { user } = await renderNight([pendingReservation]);
+  await user.press(getButton("Change time: Leyla Məmmədova"));
+  expect(await screen.findByRole("heading", { name: "Change time" })).toBeOnTheScreen();
+});
+
+test.each([
+  ["Check in", "confirmed", "Door", { reservationId: "reservation-1" }],
+  ["Open bill", "seated", "Bill", { reservationId: "reservation-1" }],
+  ["Night summary", "seated", "NightSummary", { businessDate: "2027-01-16" }],
+  ["Floor map", "seated", "NightMap", { businessDate: "2027-01-16" }],
+])("%s with a %s party opens %s", async (label, status, name, params) => {
+  const { user, getCurrentRoute } = await renderNight([buildReservation({ status })]);
+  await user.press(getButton(label));
+  expect(getCurrentRoute()).toMatchObject({ name, params });
+});
+
+test("a request on another night is counted and leads to that night", async () => {
+  const mondayRequest = buildReservation({
+    status: "pending",
+    guestName: "Анна Каримова",
+    startAt: parseBakuTime("2027-01-18 23:00"),
+  });
+  const { user } = await renderNight([], {
+    resources: { pendingReservations: [mondayRequest], [getListKey("2027-01-18")]: [mondayRequest] },
+  });
+  expect(screen.getByText("1 to confirm on another night")).toBeOnTheScreen();
+  await user.press(getButton("Mon 18 Jan · 1"));
+  expect(screen.getByText("Анна Каримова")).toBeOnTheScreen();
+});
