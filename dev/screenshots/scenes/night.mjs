@@ -29,6 +29,7 @@ export default [
     },
     run: async (context) => {
       const { page, app, t, capture } = context;
+      await page.getByRole("button", { name: t("home.adminArea") }).waitFor();
       app.stallBackend();
       await openAdminArea(context);
       await capture("night-loading");

@@ -15,7 +15,7 @@ import formatWait from "@components/queue/formatWait";
 import Surface from "@components/Surface";
 import useConnection from "@hooks/useConnection";
 import CallButton from "./CallButton";
-import CallCountdown from "./CallCountdown";
+import CallProgress from "./CallProgress";
 
 /** @param {{ state: "called" | "waiting" | "expired" }} props */
 const QueueEntryCard = ({ entry, state, position, waitedMinutes, onAdmit, onRemove }) => {
@@ -60,7 +60,7 @@ const QueueEntryCard = ({ entry, state, position, waitedMinutes, onAdmit, onRemo
           style={styles.removeButton}
         />
       </View>
-      {isCalled && <CallCountdown entry={entry} />}
+      {isCalled && <CallProgress entry={entry} />}
       <PartyActionRow guestName={name} guestPhone={entry.guestPhone}>
         <PartyActionButton
           label={t("adminQueue.admit")}

@@ -73,6 +73,7 @@ const QueueList = ({ entries, waitingEntryIds, settings, now }) => {
             icon={Users}
             title={t("adminQueue.empty.title")}
             message={t("adminQueue.empty.message")}
+            style={styles.emptyState}
           />
         }
         maintainVisibleContentPosition={{ disabled: true }}
@@ -88,5 +89,6 @@ export default QueueList;
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md },
+  emptyState: { paddingTop: "18%" },
   tiles: { flexDirection: "row", gap: spacing.sm },
 });

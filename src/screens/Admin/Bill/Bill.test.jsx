@@ -109,7 +109,8 @@ test("a line's last unit is removed only after a confirmation", async () => {
 test("offers to add the shortfall", async () => {
   const { addMinimumSpendShortfall } = mockFunctions({ addMinimumSpendShortfall: () => ({}) });
   const { pressButtons } = await renderBill();
-  await pressButtons(/Add the shortfall.*70\.00/);
+  expect(screen.getByText("+70.00 ₼")).toBeOnTheScreen();
+  await pressButtons("Add the shortfall to the minimum");
   expect(addMinimumSpendShortfall).toHaveBeenCalledTimes(1);
 });
 

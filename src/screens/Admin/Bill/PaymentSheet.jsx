@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 import { completeBill } from "@api/services/billService";
@@ -11,6 +11,9 @@ import PaymentFields from "./PaymentFields";
 import PaymentReview from "./PaymentReview";
 import usePaymentForm from "./usePaymentForm";
 
+/** Confirm replaces Continue in place, so it starts disabled to outlast a double tap. */
+const CONFIRM_DELAY_MS = 600;
+
 /** Two steps: split the total, then confirm the split as it stood when staff continued. */
 const PaymentSheet = ({ reservation, isVisible, onClose }) => {
   const { t } = useTranslation();
@@ -21,11 +24,18 @@ const PaymentSheet = ({ reservation, isVisible, onClose }) => {
   const cardsResource = userId ? memberCards : { status: "ready", data: [] };
   const paymentForm = usePaymentForm(reservation, cardsResource.data ?? []);
   const [payment, setPayment] = useState(null);
+  const [canConfirm, setCanConfirm] = useState(false);
+
+  useEffect(() => {
+    const timeoutId = payment && setTimeout(() => setCanConfirm(true), CONFIRM_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, [payment]);
 
   const reviewPayment = ({ cardAmount }) => {
     Keyboard.dismiss();
     action.clearError();
     const card = cardAmount > 0 ? paymentForm.card : undefined;
+    setCanConfirm(false);
     setPayment({ total: reservation.total, card, cardAmount });
   };
 
@@ -49,6 +59,7 @@ const PaymentSheet = ({ reservation, isVisible, onClose }) => {
         title: t("bill.payment.reviewTitle"),
         confirmLabel: t("bill.payment.confirm"),
         cancelLabel: t("ui.back"),
+        isConfirmDisabled: !canConfirm,
         onConfirm: submitPayment,
         onClose: () => setPayment(null),
       }

@@ -68,6 +68,13 @@ test("a total that changes during the confirmation is refused and shown anew", a
   expect(getAmountField()).toHaveDisplayValue("297");
 });
 
+test("a double tap on Continue does not pay", async () => {
+  const { user, completeBill } = await openPayment();
+  await user.press(screen.getByRole("button", { name: "Continue" }));
+  await user.press(screen.getByRole("button", { name: "Confirm payment" }));
+  expect(completeBill).not.toHaveBeenCalled();
+});
+
 test("a retry repeats the payment with its clientRequestId", async () => {
   const { pressButtons, completeBill } = await openPayment({ respond: rejectAsUnreachable });
   await pressButtons("Continue", "Confirm payment", "Confirm payment");

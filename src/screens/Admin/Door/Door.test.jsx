@@ -144,6 +144,16 @@ describe("without the server", () => {
     const [[firstRequest], [secondRequest]] = checkInReservation.mock.calls;
     expect(secondRequest).toEqual(firstRequest);
   });
+
+  test("an unanswered code that returns 15 minutes later is a new scan", async () => {
+    const { scanCode, user, checkInReservation } = await renderDoor(rejectAsUnreachable);
+    await scanCode();
+    await user.press(getButton("Next guest"));
+    await advanceTime(15 * 60000);
+    await scanCode();
+    const [[firstRequest], [secondRequest]] = checkInReservation.mock.calls;
+    expect(secondRequest.clientRequestId).not.toBe(firstRequest.clientRequestId);
+  });
 });
 
 test("a typed code is sent in its normal form", async () => {

@@ -1,19 +1,30 @@
 import { useState } from "react";
 import { nanoid } from "@reduxjs/toolkit";
+import isEqual from "fast-deep-equal";
+import { MINUTE_MS } from "@khazri/domain/businessDate";
 import { checkInReservation } from "@api/services/nightService";
 import useAdapters from "@hooks/useAdapters";
 import useConnection from "@hooks/useConnection";
+import useNow from "@hooks/useNow";
 import useServerAction from "@hooks/useServerAction";
 import { createDoorResult, DOOR_OUTCOMES } from "./doorOutcomes";
+
+/** After this long, the code of an unanswered check counts as a second scan, not as a retry. */
+const RETRY_WINDOW_MS = 2 * MINUTE_MS;
+
+/** useServerAction reuses a clientRequestId only for an equal attempt, `startedAt` included. */
+const sendAttempt = ({ request, clientRequestId }) =>
+  checkInReservation({ ...request, clientRequestId });
 
 /** Checks parties in. `result` is the DoorResult on screen; `lastResult` outlives its dismissal. */
 const useDoorCheck = () => {
   const { haptics } = useAdapters();
   const connection = useConnection();
-  const action = useServerAction(checkInReservation);
+  const now = useNow();
+  const action = useServerAction(sendAttempt);
+  const [lastAttempt, setLastAttempt] = useState(null);
   const [lastResult, setLastResult] = useState(null);
   const [isResultVisible, setIsResultVisible] = useState(false);
-  const [sentCode, setSentCode] = useState(null);
 
   const showResult = (result) => {
     haptics.trigger(DOOR_OUTCOMES[result.outcome].haptic);
@@ -22,9 +33,12 @@ const useDoorCheck = () => {
   };
 
   const sendRequest = async (request) => {
-    setSentCode(request.scannedCode);
-    const actionResult = await action.run(request);
-    // With neither, `run` skipped the request because another is in progress.
+    const isRetry =
+      isEqual(request, lastAttempt?.request) && now - lastAttempt.startedAt < RETRY_WINDOW_MS;
+    const attempt = isRetry ? lastAttempt : { request, startedAt: now };
+    setLastAttempt(attempt);
+    const actionResult = await action.run(attempt);
+    // With neither, `run` skipped the attempt because another is in progress.
     if (actionResult.isSuccess || actionResult.error) {
       showResult(createDoorResult(request, actionResult));
     }
@@ -35,7 +49,6 @@ const useDoorCheck = () => {
       ? showResult({ outcome: "cannotCheck", request, reservationId: request.reservationId })
       : sendRequest(request);
 
-  /** An equal request keeps its clientRequestId, so the server does not count a second scan. */
   const retryCheck = () => {
     if (connection.isOffline) {
       connection.retry();
@@ -47,7 +60,7 @@ const useDoorCheck = () => {
     result: isResultVisible ? lastResult : null,
     lastResult,
     isChecking: action.isPending,
-    sentCode,
+    sentCode: lastAttempt?.request.scannedCode,
     checkIn,
     retryCheck,
     showResult,

@@ -122,7 +122,10 @@ test("a request on another night is counted and leads to that night", async () =
     startAt: parseBakuTime("2027-01-18 23:00"),
   });
   const { user } = await renderNight([], {
-    resources: { pendingReservations: [mondayRequest], [getListKey("2027-01-18")]: [mondayRequest] },
+    resources: {
+      pendingReservations: [mondayRequest],
+      [getListKey("2027-01-18")]: [mondayRequest],
+    },
   });
   expect(screen.getByText("1 to confirm on another night")).toBeOnTheScreen();
   await user.press(getButton("Mon 18 Jan · 1"));

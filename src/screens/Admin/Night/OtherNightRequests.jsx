@@ -21,8 +21,9 @@ const OtherNightRequests = ({ pendingCounts, onSelect }) => {
       <Notice
         {...STATUS_APPEARANCES.pending}
         message={t("night.pendingOnOtherNights", { count: totalCount })}
+        style={styles.notice}
       />
-      <ChipRow isFullBleed={false}>
+      <ChipRow isFullBleed={false} style={styles.chips}>
         {pendingCounts.map(([businessDate, count]) => (
           <Chip
             key={businessDate}
@@ -38,5 +39,7 @@ const OtherNightRequests = ({ pendingCounts, onSelect }) => {
 export default OtherNightRequests;
 
 const styles = StyleSheet.create({
-  requests: { gap: spacing.sm },
+  requests: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  notice: { width: "44%" },
+  chips: { flex: 1 },
 });

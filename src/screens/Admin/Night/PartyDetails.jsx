@@ -25,7 +25,7 @@ const PartyDetails = ({ reservation }) => {
   const noteLine = <DetailLine text={note && t("night.note", { note })} color="text" />;
 
   if (isUpcomingStatus(status)) {
-    const formatLine = (line) => `${line.qty} × ${translateField(line, "name")}`;
+    const formatLine = (line) => `${line.qty}\u00A0×\u00A0${translateField(line, "name")}`;
     return (
       <>
         <DetailLine

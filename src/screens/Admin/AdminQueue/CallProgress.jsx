@@ -5,14 +5,14 @@ import spacing from "@assets/spacing";
 import AppText from "@components/AppText";
 import ProgressBar from "@components/ProgressBar";
 import useNow from "@hooks/useNow";
+import formatCountdown from "@utils/formatCountdown";
 
 const SECOND_MS = 1000;
 
-const CallCountdown = ({ entry }) => {
+const CallProgress = ({ entry }) => {
   const { t } = useTranslation();
   const now = useNow(SECOND_MS);
   const remainingMs = Math.min(Math.max(getCallExpiryTime(entry) - now, 0), QUEUE_CALL_TIMEOUT_MS);
-  const seconds = Math.ceil(remainingMs / SECOND_MS);
 
   return (
     <View style={styles.countdown}>
@@ -24,13 +24,13 @@ const CallCountdown = ({ entry }) => {
         />
       </View>
       <AppText variant="monoStrong" color="success">
-        {`${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, "0")}`}
+        {formatCountdown(remainingMs)}
       </AppText>
     </View>
   );
 };
 
-export default CallCountdown;
+export default CallProgress;
 
 const styles = StyleSheet.create({
   countdown: { flexDirection: "row", alignItems: "center", gap: spacing.md },
