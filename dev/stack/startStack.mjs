@@ -4,15 +4,22 @@ import { startPreview } from "./startPreview.mjs";
 
 /**
  * Starts the Auth and Firestore emulators and, if `hasApp`, the Functions emulator and the preview.
+ * `hasFunctions` starts the Functions emulator without the preview.
  * With `shouldWatch`, the preview follows edits, so a failed first build is not fatal.
  */
-export const startStack = async ({ ports, hasApp = true, shouldWatch = false, onExit }) => {
+export const startStack = async ({
+  ports,
+  hasApp = true,
+  hasFunctions = hasApp,
+  shouldWatch = false,
+  onExit,
+}) => {
   checkEmulatorPrerequisites();
   await checkPortsAreFree(ports);
 
   console.log(`Starting the Firebase emulators${hasApp ? " and building the preview" : ""}…`);
   const [emulators, isPreviewBuilt] = await Promise.all([
-    startEmulators({ ports, hasFunctions: hasApp, onExit }),
+    startEmulators({ ports, hasFunctions, onExit }),
     hasApp && startPreview({ ports, shouldWatch, onExit }),
   ]);
   if (hasApp && !isPreviewBuilt && !shouldWatch) {
