@@ -1,0 +1,97 @@
+import {
+  closeSheet,
+  openAdminSection,
+  openMember,
+  pressButton,
+} from "../../automation/adminNavigation.mjs";
+
+const showSection = ({ page, t }, section) =>
+  page.getByRole("tab", { name: t(`members.sections.${section}`) }).click();
+
+const goBack = ({ page, t }) => pressButton(page, t("ui.back"));
+
+const captureSheet = async (context, buttonName, captureName) => {
+  await context.page.getByRole("button", { name: buttonName }).first().click();
+  await context.capture(captureName);
+  await closeSheet(context);
+};
+
+export default [
+  {
+    name: "list",
+    username: "manager",
+    run: async (context) => {
+      const { page, app, t, capture } = context;
+      await page.getByRole("button", { name: t("home.adminArea") }).click();
+      app.stallBackend();
+      await pressButton(page, t("night.bar.members"));
+      await capture("members-loading");
+      app.restoreBackend();
+      await page.getByRole("button", { name: "@root" }).waitFor();
+      await capture("members");
+      const searchField = page.getByRole("searchbox", { name: t("members.search") });
+      await searchField.fill("zzz");
+      await page.getByText(t("members.noMatchTitle")).waitFor();
+      await capture("members-no-match");
+
+      await pressButton(page, t("members.newMember"));
+      await page.getByLabel(t("members.fullName")).fill("Rəşad Hüseynov");
+      await page.getByLabel(t("members.phone"), { exact: true }).fill("050 123 45 67");
+      await pressButton(page, t("members.create"));
+      await page.getByText(t("members.loginTaken")).waitFor();
+      await capture("members-form");
+      await page.getByLabel(t("members.phone"), { exact: true }).fill("050 765 43 21");
+      await pressButton(page, t("members.create"));
+      await page.getByTestId("temporary-password").waitFor();
+      await capture("members-created");
+      await pressButton(page, t("members.openMember"));
+      await page.getByText(t("members.noCards")).waitFor();
+      await capture("members-no-card");
+      await goBack(context);
+      await app.goOffline();
+      await searchField.fill("a");
+      await page.getByText(t("common.offlineTitle")).waitFor();
+      await capture("members-offline");
+    },
+  },
+  {
+    name: "detail",
+    username: "manager",
+    run: async (context) => {
+      const { page, t, capture } = context;
+      await openAdminSection(context, "members");
+      await openMember(context, "Leyla Məmmədova");
+      await page.getByText(t("members.correctionHint")).waitFor();
+      await capture("members-detail");
+      await pressButton(page, t("members.topUp"));
+      await pressButton(page, /^100\s₼/);
+      await capture("members-top-up");
+      await closeSheet(context);
+      await captureSheet(context, t("members.charge"), "members-charge");
+      await captureSheet(context, t("members.block"), "members-block");
+      await captureSheet(context, t("members.newCard"), "members-issue-card");
+      await captureSheet(context, t("cards.transactionTypes.topup"), "members-reversal");
+      await captureSheet(context, t("cards.table", { label: "T10" }), "members-refund");
+      await showSection(context, "reservations");
+      await capture("members-reservations");
+      await showSection(context, "account");
+      await capture("members-account");
+      await captureSheet(context, t("members.changeRole"), "members-role");
+      await pressButton(page, t("members.resetPassword"));
+      await pressButton(page, t("members.confirmReset"));
+      await page.getByTestId("temporary-password").waitFor();
+      await capture("members-password-reset");
+    },
+  },
+  {
+    name: "restricted",
+    username: "door",
+    run: async (context) => {
+      await openAdminSection(context, "members");
+      await openMember(context, "Kamran");
+      await context.capture("members-blocked-card");
+      await showSection(context, "account");
+      await context.capture("members-account-locked");
+    },
+  },
+];

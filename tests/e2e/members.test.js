@@ -1,0 +1,133 @@
+import {
+  openAdminSection,
+  openMember,
+  waitForSheetToClose,
+} from "../../dev/automation/adminNavigation.mjs";
+import {
+  callFunctionAs,
+  createTranslator,
+  getButton,
+  getTab,
+  getVisibleText,
+  openApp,
+  readDocument,
+  signIn,
+} from "./support";
+
+const t = createTranslator("en");
+
+const openSignedIn = async (username) => {
+  const { page } = await openApp();
+  await signIn(page, username);
+  await getTab(page, "Home").waitFor();
+  return page;
+};
+
+const openMembers = async (username = "manager") => {
+  const page = await openSignedIn(username);
+  await openAdminSection({ page, t }, "members");
+  return page;
+};
+
+const openIlqar = async (username) => {
+  const page = await openMembers(username);
+  await openMember({ page, t }, "İlqar Qasımov");
+  return page;
+};
+
+const confirmSheet = async (page, name) => {
+  await page.getByRole("dialog").getByRole("button", { name }).click();
+  await waitForSheetToClose(page);
+};
+
+const changeRole = async (page, roleName, confirmLabel) => {
+  await getButton(page, "Change role").click();
+  await page.getByRole("radio", { name: roleName }).click();
+  await confirmSheet(page, confirmLabel);
+};
+
+const readBalance = async () => (await readDocument("memberCards/ilqar-blue")).balance;
+
+test("every spelling of a name, phone or card finds the member", async () => {
+  const page = await openMembers();
+  const searchField = page.getByRole("searchbox", { name: "Name, phone or card" });
+  for (const query of ["ilqar", "ILQAR", "ılqar", "QASIMOV", "qas il", "055 234", "7408"]) {
+    await searchField.fill("nobody");
+    await getVisibleText(page, "No one found").waitFor();
+    await searchField.fill(query);
+    await expect(page.getByRole("button", { name: "İlqar Qasımov" })).toBeVisible();
+  }
+});
+
+test("a top-up typed as 12,50 adds 1250 qəpik, and its reversal takes them back", async () => {
+  const page = await openIlqar();
+  await getButton(page, "Top up").click();
+  await page.getByLabel("Amount").fill("12,50");
+  await confirmSheet(page, "Add 12.50");
+  expect(await readBalance()).toBe(16250);
+
+  await page.getByRole("button", { name: /^Top-up.*12\.50/ }).click();
+  await confirmSheet(page, "Reverse 12.50");
+  expect(await readBalance()).toBe(15000);
+});
+
+test("refunds stop at the amount that was spent", async () => {
+  const charge = {
+    clientRequestId: "charge",
+    memberCardId: "ilqar-blue",
+    amount: 4000,
+    description: "Negroni",
+  };
+  await callFunctionAs("door", "chargeCard", charge);
+  const page = await openIlqar();
+  const paymentRow = page.getByRole("button", { name: /^Negroni/ });
+  await paymentRow.click();
+  await page.getByLabel("Amount").fill("25");
+  await confirmSheet(page, "Refund 25.00");
+
+  await paymentRow.click();
+  await page.getByLabel("Amount").fill("15.01");
+  await getButton(page, "Refund").click();
+  await expect(page.getByRole("dialog").getByText(/^At most 15\s₼/)).toBeVisible();
+  expect(await readBalance()).toBe(13500);
+});
+
+test("a password reset ends the member's session and the shared password signs them in", async () => {
+  const memberPage = await openSignedIn("ilqar");
+  const page = await openIlqar();
+  await page.evaluate(() => {
+    globalThis.navigator.share = async ({ text }) =>
+      Object.assign(globalThis, { sharedText: text });
+  });
+  await getTab(page, "Account").click();
+  await getButton(page, "Reset password").click();
+  await getButton(page, "Yes, reset it").click();
+  await getButton(page, "Send the password").click();
+  await expect(memberPage.getByText("Your session has ended")).toBeVisible();
+
+  const [, password] = (await page.evaluate(() => globalThis.sharedText)).match(/password: (\S+)/);
+  await signIn(memberPage, "ilqar", { password });
+  await expect(memberPage.getByLabel("New password", { exact: true })).toBeVisible();
+});
+
+test("the admin role arrives and leaves without a new sign-in", async () => {
+  const memberPage = await openSignedIn("ilqar");
+  const page = await openIlqar();
+  await getTab(page, "Account").click();
+  await changeRole(page, "Restricted admin", "Make a restricted admin");
+  await openAdminSection({ page: memberPage, t }, "members");
+  await expect(memberPage.getByRole("button", { name: "@root" })).toBeVisible();
+
+  await changeRole(page, "Guest", "Remove admin rights");
+  await expect(getTab(memberPage, "Home")).toBeVisible();
+  await expect(memberPage.getByRole("button", { name: "Admin area" })).toBeHidden();
+});
+
+test("a restricted admin can charge a card but not top it up", async () => {
+  const page = await openIlqar("door");
+  await expect(getButton(page, "Top up")).toBeHidden();
+  await getButton(page, "Charge").click();
+  await page.getByLabel("Amount").fill("18");
+  await confirmSheet(page, "Deduct 18.00");
+  expect(await readBalance()).toBe(13200);
+});
