@@ -163,3 +163,16 @@ describe("a second run", () => {
     await expectNoChange();
   });
 });
+
+test("does not import a card again after it was replaced", async () => {
+  importRows([ALI_ROW]);
+  const userId = (await findAli()).id;
+  const [card] = await readCards(userId);
+  await server.call("replaceCard", manager, {
+    clientRequestId: "request-1",
+    memberCardId: card.id,
+  });
+
+  expect(importRows([ALI_ROW]).stdout).toContain("Nothing was written.");
+  expect(await readCards(userId)).toMatchObject([{ id: card.id, balance: 1250 }]);
+});
