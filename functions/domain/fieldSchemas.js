@@ -9,8 +9,16 @@ import { normalizePhone } from "./phone.js";
 export const MAX_AMOUNT = 100_000_000;
 export const MAX_NAME_LENGTH = 80;
 
+/** Half of a surrogate pair, as left by a length limit that cut an emoji. Firestore rejects it. */
+const LONE_SURROGATES = /[\ud800-\udfff]/gu;
+
 export const createTextSchema = (maxLength) =>
-  v.pipe(v.string("required"), v.trim(), v.maxLength(maxLength, "tooLong"));
+  v.pipe(
+    v.string("required"),
+    v.transform((text) => text.replace(LONE_SURROGATES, "")),
+    v.trim(),
+    v.maxLength(maxLength, "tooLong"),
+  );
 
 export const createRequiredTextSchema = (maxLength) =>
   v.pipe(createTextSchema(maxLength), v.nonEmpty("required"));

@@ -45,10 +45,11 @@ const listSearchWords = (text) =>
     ? listPhoneSpellings(text)
     : [...splitWords(text), ...splitWords(spellInEnglish(text))];
 
+/** Cuts between code points: Firestore rejects half of an emoji. */
+const truncateWord = (word, length) => [...word].slice(0, length).join("");
+
 const listPrefixes = (word) =>
-  Array.from({ length: Math.min(word.length, MAX_TERM_LENGTH) }, (_, index) =>
-    word.slice(0, index + 1),
-  );
+  [...truncateWord(word, MAX_TERM_LENGTH)].map((_, index) => truncateWord(word, index + 1));
 
 /** Returns the `searchTokens` of a `users` document. */
 export const createSearchTokens = ({ displayName, username, phone }, cardNumbers = []) => {
@@ -60,7 +61,7 @@ export const createSearchTokens = ({ displayName, username, phone }, cardNumbers
 /** Returns the terms of `query`, longest first. A user matches if every term is a search token. */
 export const createSearchTerms = (query) =>
   splitWords(query)
-    .map((word) => word.slice(0, MAX_TERM_LENGTH))
+    .map((word) => truncateWord(word, MAX_TERM_LENGTH))
     .sort((first, second) => second.length - first.length);
 
 /** Tells whether every term of `query` occurs in `texts`, which may hold nulls and E.164 phones. */

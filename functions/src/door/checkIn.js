@@ -9,8 +9,8 @@ import { readAvailability, reoccupyTable } from "../reservations/tableAvailabili
 import { doorRefusals } from "./doorRefusals.js";
 import { findReservationIdByCode } from "./findReservationByCode.js";
 
-/** Long enough that a foreign QR code is answered as unknown; Firestore indexes 1,500 bytes. */
-const MAX_SCANNED_CODE_LENGTH = 500;
+/** A foreign QR code is answered as unknown. A query value must stay under 1,500 bytes of UTF-8. */
+const MAX_SCANNED_CODE_LENGTH = 400;
 
 export const checkInReservation = {
   access: "admin",
