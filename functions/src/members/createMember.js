@@ -1,10 +1,15 @@
 import { idSchema } from "@khazri/domain/fieldSchemas";
 import { memberSchema } from "@khazri/domain/memberSchemas";
 import * as v from "valibot";
-import { addAccount, getCredentialsReference } from "../accounts/accountDocuments.js";
+import {
+  addAccount,
+  getCredentialsReference,
+  getUserReference,
+} from "../accounts/accountDocuments.js";
 import { createTemporaryPassword } from "../accounts/passwords.js";
 import { addAuditEvent } from "../core/audit.js";
 import { retryOnConflict, writeIfUnchanged } from "../core/conflicts.js";
+import { coreRefusals } from "../core/coreRefusals.js";
 import { deriveId } from "../core/documents.js";
 import { assertLoginsAvailable } from "./memberChecks.js";
 
@@ -15,8 +20,15 @@ export const createMember = {
     retryOnConflict(async () => {
       const { database, caller } = context;
       const userId = deriveId("member", caller.id, clientRequestId);
-      const credentialsSnapshot = await getCredentialsReference(database, userId).get();
+      const [userSnapshot, credentialsSnapshot] = await database.getAll(
+        getUserReference(database, userId),
+        getCredentialsReference(database, userId),
+      );
       const isReplay = credentialsSnapshot.exists;
+      // Otherwise the new person would be handed the password of the first one's account.
+      if (isReplay && userSnapshot.get("phone") !== member.phone) {
+        throw coreRefusals.requestIdReused({ clientRequestId });
+      }
       // Once the account is in use, a replay must not act as a password reset.
       if (isReplay && !credentialsSnapshot.get("isUnclaimed")) {
         return { userId, temporaryPassword: null };

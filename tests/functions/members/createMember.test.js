@@ -89,3 +89,12 @@ describe("a replay", () => {
     expect(await createMember()).toEqual({ userId, temporaryPassword: null });
   });
 });
+
+test("refuses a clientRequestId that was used for another phone", async () => {
+  const member = { clientRequestId: "request-1", displayName: "Anar", phone: "0703456789" };
+  await server.call("createMember", doorHost, member);
+
+  const request = server.call("createMember", doorHost, { ...member, phone: "0703456780" });
+
+  expect(await getErrorCode(request)).toBe("requestIdReused");
+});
