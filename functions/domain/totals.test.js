@@ -56,6 +56,26 @@ describe("calculateTotals", () => {
     fc.assert(property, PROPERTY_OPTIONS);
   });
 
+  it("gives the same totals when a line is split in two", () => {
+    const splitLine = (line) => [
+      { ...line, qty: 1 },
+      { ...line, qty: line.qty - 1 },
+    ];
+    const property = fc.property(billArbitrary, (bill) => {
+      const orderLines = bill.orderLines.flatMap(splitLine);
+      expect(calculateTotals({ ...bill, orderLines })).toEqual(calculateTotals(bill));
+    });
+    fc.assert(property, PROPERTY_OPTIONS);
+  });
+
+  it("takes off exactly the discount, down to zero", () => {
+    const property = fc.property(billArbitrary, (bill) => {
+      const fullTotal = calculateTotals({ ...bill, discount: 0 }).total;
+      expect(fullTotal - calculateTotals(bill).total).toBe(Math.min(bill.discount, fullTotal));
+    });
+    fc.assert(property, PROPERTY_OPTIONS);
+  });
+
   it("keeps the charge within half a qəpik of the exact percentage", () => {
     const property = fc.property(billArbitrary, (bill) => {
       const { subtotal, serviceCharge } = calculateTotals(bill);

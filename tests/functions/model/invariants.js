@@ -79,7 +79,8 @@ const assertRefundsWithinSpends = ({ transactions }) => {
     const refunds = transactions.filter(
       ({ sourceTransactionId }) => sourceTransactionId === spend.id,
     );
-    expect(sumAmounts(refunds)).toBeLessThanOrEqual(spend.amount);
+    expect(spend.refundedAmount).toBe(sumAmounts(refunds));
+    expect(spend.refundedAmount).toBeLessThanOrEqual(spend.amount);
   }
 };
 
