@@ -29,7 +29,7 @@ export const createThrottleRefusal = (retryAfterMs) =>
 
 /** Counts an attempt before it runs, so parallel requests cannot pass a limit; or refuses it. */
 export const recordAttempt = ({ database, now }, throttles) =>
-  runConditionalBatch({ database }, async (reader, batch) => {
+  runConditionalBatch({ database }, async (batch, reader) => {
     const snapshots = await reader.getAll(
       ...throttles.map((throttle) => getThrottleReference(database, throttle)),
     );

@@ -11,7 +11,7 @@ export const adjustBill = {
     serviceChargeCancelled: v.nullish(v.boolean()),
   }),
   handler: (input, context) =>
-    runConditionalBatch(context, async (_reader, batch) => {
+    runConditionalBatch(context, async (batch) => {
       const { reservation, snapshot } = await readOpenBill(context, input.reservationId);
       const bill = rebuildBill(reservation, {
         discount: input.discount ?? reservation.discount,

@@ -23,7 +23,7 @@ export const reverseTopUp = {
   access: "manager",
   schema: v.object({ transactionId: idSchema }),
   handler: ({ transactionId }, context) =>
-    runConditionalBatch(context, async (_reader, batch) => {
+    runConditionalBatch(context, async (batch) => {
       const { database } = context;
       const snapshots = await readCorrectionSnapshots(database, transactionId);
       const topUp = parseSnapshot(snapshots.sourceSnapshot);

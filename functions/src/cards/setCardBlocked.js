@@ -8,7 +8,7 @@ export const setCardBlocked = {
   access: "admin",
   schema: v.object({ memberCardId: idSchema, blocked: v.boolean() }),
   handler: ({ memberCardId, blocked }, context) =>
-    runConditionalBatch(context, async (_reader, batch) => {
+    runConditionalBatch(context, async (batch) => {
       const cardSnapshot = await readCardSnapshot(context.database, memberCardId);
       const card = parseSnapshot(cardSnapshot);
       if (Boolean(card.blocked) === blocked) {

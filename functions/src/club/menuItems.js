@@ -8,7 +8,7 @@ import { clubRefusals } from "./clubRefusals.js";
 import { addChangedFields } from "./addChangedFields.js";
 
 const updateMenuItem = (context, menuItemId, fields) =>
-  runConditionalBatch(context, async (_reader, batch) => {
+  runConditionalBatch(context, async (batch) => {
     const snapshot = await context.database.doc(`menuItems/${menuItemId}`).get();
     if (!snapshot.exists) {
       throw clubRefusals.menuItemNotFound({ menuItemId });

@@ -11,7 +11,7 @@ export const updateReservationSettings = {
   access: "manager",
   schema: v.partial(reservationSettingsFieldsSchema),
   handler: (fields, context) =>
-    runConditionalBatch(context, async (_reader, batch) => {
+    runConditionalBatch(context, async (batch) => {
       const { database } = context;
       const [settingsSnapshot, venueSnapshot] = await database.getAll(
         getSettingsReference(database),

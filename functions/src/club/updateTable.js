@@ -9,7 +9,7 @@ export const updateTable = {
   access: "manager",
   schema: v.object({ tableId: idSchema, ...tableSchema.entries }),
   handler: ({ tableId, ...fields }, context) =>
-    runConditionalBatch(context, async (_reader, batch) => {
+    runConditionalBatch(context, async (batch) => {
       const snapshot = await getTableReference(context.database, tableId).get();
       const table = parseTable(snapshot);
       addChangedFields(batch, context, snapshot, {

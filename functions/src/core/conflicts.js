@@ -50,14 +50,14 @@ export const deleteIfUnchanged = (writer, snapshot) =>
   writer.delete(snapshot.ref, { lastUpdateTime: snapshot.updateTime });
 
 /**
- * Runs `addWrites(reader, batch)` and commits the batch, with `retryOnConflict`. Unlike a
+ * Runs `addWrites(batch, reader)` and commits the batch, with `retryOnConflict`. Unlike a
  * transaction it takes no read locks, so `addWrites` must write with preconditions. The first
  * attempt's `reader` answers from the operation's prefetched documents.
  */
 export const runConditionalBatch = ({ database, prefetchedReader = database }, addWrites) =>
   retryOnConflict(async (attemptIndex) => {
     const batch = database.batch();
-    const result = await addWrites(attemptIndex === 0 ? prefetchedReader : database, batch);
+    const result = await addWrites(batch, attemptIndex === 0 ? prefetchedReader : database);
     await batch.commit();
     return result;
   });

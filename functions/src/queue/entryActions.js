@@ -35,7 +35,7 @@ export const callQueueEntry = {
   access: "admin",
   schema: v.object({ queueEntryId: idSchema }),
   handler: ({ queueEntryId }, context) =>
-    runConditionalBatch(context, async (_reader, batch) => {
+    runConditionalBatch(context, async (batch) => {
       const { database, now } = context;
       const { snapshot, entry } = await readEntry(database, queueEntryId);
       if (getQueueEntryState(entry, now) === "called") {
@@ -59,7 +59,7 @@ export const admitQueueEntry = {
   access: "admin",
   schema: v.object({ queueEntryId: idSchema, tableId: v.nullish(idSchema, null) }),
   handler: ({ queueEntryId, tableId }, context) =>
-    runConditionalBatch(context, async (_reader, batch) => {
+    runConditionalBatch(context, async (batch) => {
       const { database, now } = context;
       const { snapshot, entry } = await readEntry(database, queueEntryId);
       if (entry.state === "admitted" && entry.tableId === tableId) {
@@ -82,7 +82,7 @@ export const removeQueueEntry = {
   access: "admin",
   schema: v.object({ queueEntryId: idSchema }),
   handler: ({ queueEntryId }, context) =>
-    runConditionalBatch(context, async (_reader, batch) => {
+    runConditionalBatch(context, async (batch) => {
       const { database, now } = context;
       const { snapshot, entry } = await readEntry(database, queueEntryId);
       if (entry.state === "left") {

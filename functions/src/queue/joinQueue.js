@@ -51,7 +51,7 @@ export const joinQueue = {
   access: "member",
   schema: v.object({ guestCount: guestsSchema }),
   handler: ({ guestCount }, context) =>
-    runConditionalBatch(context, async (_reader, batch) => {
+    runConditionalBatch(context, async (batch) => {
       const { database, caller, now } = context;
       const snapshot = await getGuestEntryReference(
         database,

@@ -7,7 +7,7 @@ export const leaveQueue = {
   access: "member",
   schema: v.object({}),
   handler: (_input, { database, caller, now }) =>
-    runConditionalBatch({ database }, async (_reader, batch) => {
+    runConditionalBatch({ database }, async (batch) => {
       const snapshot = await getGuestEntryReference(
         database,
         getBusinessDate(now),

@@ -3,7 +3,7 @@ import { addListRemoval } from "./queueDocuments.js";
 
 /** Deletes the user's entries of every night, since they hold the user's name and phone. */
 export const removeUserFromQueue = ({ database }, userId) =>
-  runConditionalBatch({ database }, async (_reader, batch) => {
+  runConditionalBatch({ database }, async (batch) => {
     const entries = await database.collection("queueEntries").where("userId", "==", userId).get();
     for (const snapshot of entries.docs) {
       deleteIfUnchanged(batch, snapshot);

@@ -20,7 +20,7 @@ const hasEntryExpired = (entry, settings, now) => {
 
 /** Expires unanswered calls, and the entries that still wait when the club closes. */
 export const sweepQueue = ({ database, now }) =>
-  runConditionalBatch({ database }, async (_reader, batch) => {
+  runConditionalBatch({ database }, async (batch) => {
     const [settings, activeEntries] = await Promise.all([
       readReservationSettings(database),
       database

@@ -14,7 +14,7 @@ const queryUpcomingReservations = (database) =>
 
 /** Re-reads the reservation, so that a check-in since the query wins. Resolves true if it closed. */
 const closeReservation = (database, reference, getChanges) =>
-  runConditionalBatch({ database }, async (reader, batch) => {
+  runConditionalBatch({ database }, async (batch, reader) => {
     const [snapshot] = await reader.getAll(reference);
     const reservation = parseSnapshot(snapshot);
     const changes = isUpcomingStatus(reservation.status) && getChanges(reservation);
@@ -74,7 +74,7 @@ export const cancelUserBookings = async ({ database }, userId) => {
     status: "cancelled",
     cancelledBy: "guest",
   }));
-  await runConditionalBatch({ database }, async (reader, batch) => {
+  await runConditionalBatch({ database }, async (batch, reader) => {
     const [snapshot] = await reader.getAll(getGuestBookingsReference(database, userId));
     if (snapshot.get("hold")) {
       await vacateHeldTable(reader, batch, database, snapshot.get("hold"));

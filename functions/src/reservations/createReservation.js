@@ -158,5 +158,5 @@ export const createReservation = {
   schema,
   listPrefetchReferences,
   handler: (input, context) =>
-    runConditionalBatch(context, (reader, batch) => addBooking(reader, batch, input, context)),
+    runConditionalBatch(context, (batch, reader) => addBooking(reader, batch, input, context)),
 };

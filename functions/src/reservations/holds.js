@@ -91,7 +91,7 @@ export const holdTable = {
   schema: v.object({ tableId: idSchema, businessDate: businessDateSchema }),
   listPrefetchReferences: listHoldReferences,
   handler: (input, context) =>
-    runConditionalBatch(context, (reader, batch) => addHold(reader, batch, input, context)),
+    runConditionalBatch(context, (batch, reader) => addHold(reader, batch, input, context)),
 };
 
 /** A `holdId` is public in `tableAvailability`, so only the caller's own record authorizes. */
@@ -102,7 +102,7 @@ export const releaseTableHold = {
     getGuestBookingsReference(database, callerId),
   ],
   handler: ({ holdId }, context) =>
-    runConditionalBatch(context, async (reader, batch) => {
+    runConditionalBatch(context, async (batch, reader) => {
       const { database, caller, now } = context;
       const [snapshot] = await reader.getAll(getGuestBookingsReference(database, caller.id));
       const guestBookings = parseGuestBookings(snapshot, now);

@@ -75,7 +75,7 @@ export const addReservation = (writer, context, availabilitySnapshot, { id, ...f
  * @param {(reservation: object, reader: object, batch: object) => Promise<object | null>} getChanges
  */
 export const changeReservation = (context, reservationId, getChanges) =>
-  runConditionalBatch(context, async (reader, batch) => {
+  runConditionalBatch(context, async (batch, reader) => {
     const { reservation, snapshot } = await readReservation(reader, context, reservationId);
     const changes = await getChanges(reservation, reader, batch);
     if (changes) {

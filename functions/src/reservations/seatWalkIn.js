@@ -67,7 +67,7 @@ export const seatWalkIn = {
   }),
   handler: async (input, context) => {
     const reservationId = deriveId(context.caller.id, input.clientRequestId);
-    await runConditionalBatch(context, (reader, batch) =>
+    await runConditionalBatch(context, (batch, reader) =>
       addWalkInReservation(reader, batch, context, { ...input, reservationId }),
     );
     return { reservationId };

@@ -48,5 +48,5 @@ export const setTableBlocked = {
   schema: v.object({ tableId: idSchema, businessDate: businessDateSchema, isBlocked: v.boolean() }),
   listPrefetchReferences: listBlockReferences,
   handler: (input, context) =>
-    runConditionalBatch(context, (reader, batch) => addBlockChange(reader, batch, input, context)),
+    runConditionalBatch(context, (batch, reader) => addBlockChange(reader, batch, input, context)),
 };
