@@ -80,6 +80,8 @@ export const changeReservation = (context, reservationId, getChanges) =>
     const changes = await getChanges(reservation, reader, batch);
     if (changes) {
       writeIfUnchanged(batch, snapshot, changes);
-      auditAdminWrite(batch, context, { ...reservation, ...changes });
+      const cancelsOpenBill = reservation.status === "seated" && changes.status === "cancelled";
+      const amount = cancelsOpenBill ? reservation.total : null;
+      auditAdminWrite(batch, context, { ...reservation, ...changes }, amount);
     }
   });

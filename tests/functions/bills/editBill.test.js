@@ -1,3 +1,4 @@
+import { doorHost } from "../support/clubFixture.js";
 import { countOutcomes, startRequests } from "../support/countOutcomes.js";
 import { getErrorCode, setUpTestServer } from "../support/createTestServer.js";
 import { createBillRequests } from "./billRequests.js";
@@ -175,6 +176,14 @@ describe("adjustBill", () => {
 
     expect(await readBill(billId)).toMatchObject({ hasDiscount: false, total: 11000 });
   });
+});
+
+test("cancelling a seated party is audited with the total that goes unpaid", async () => {
+  await server.call("cancelReservation", doorHost, { reservationId: billId });
+
+  expect(await server.readCollection("auditEvents")).toContainEqual(
+    expect.objectContaining({ action: "cancelReservation", actorId: "door", amount: 11000 }),
+  );
 });
 
 test("concurrent additions, a removal and a discount all apply", async () => {
