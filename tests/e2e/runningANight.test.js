@@ -1,0 +1,90 @@
+import { addReservation } from "../../dev/seed/seedHelpers";
+import {
+  database,
+  findDocuments,
+  getButton,
+  getTab,
+  getVisibleText,
+  openApp,
+  openClubAllDay,
+  readDocument,
+  signIn,
+} from "./support";
+import { findParty, openNightList } from "./support/adminArea";
+import { getHeading } from "./support/wizard";
+
+const openHome = async (username) => {
+  const { page } = await openApp();
+  await signIn(page, username);
+  return page;
+};
+
+const openNight = async () => {
+  const page = await openHome("door");
+  await openNightList(page);
+  return page;
+};
+
+/** Anna watches her pending request while staff have its card in front of them. */
+const openRequest = async () => {
+  const reservation = await addReservation({ database }, { userId: "anna", status: "pending" });
+  const [guestPage, adminPage] = await Promise.all([openHome("anna"), openNight()]);
+  await getTab(guestPage, "Reservations").click();
+  await guestPage.getByRole("button", { name: /T12.*Pending/ }).click();
+  return { guestPage, adminPage, partyCard: await findParty(adminPage, reservation) };
+};
+
+beforeEach(() => openClubAllDay());
+
+test("confirming a request gives the guest their QR code", async () => {
+  const { guestPage, partyCard } = await openRequest();
+
+  await getButton(partyCard, "Confirm").click();
+
+  await expect(guestPage.getByLabel("Entry QR code").filter({ visible: true })).toBeVisible();
+});
+
+test("the guest sees why a request was declined", async () => {
+  const { guestPage, adminPage, partyCard } = await openRequest();
+
+  await getButton(partyCard, "Decline").click();
+  await adminPage.getByRole("textbox", { name: "Reason" }).fill("The hall is being repainted");
+  await getButton(adminPage, "Decline request").click();
+
+  await expect(getVisibleText(guestPage, "The hall is being repainted")).toBeVisible();
+});
+
+test("every quick tap on a bill's line is saved", async () => {
+  const reservation = await addReservation(
+    { database },
+    { userId: "anna", status: "seated", items: { prosecco: 1 } },
+  );
+  const page = await openNight();
+  await getButton(await findParty(page, reservation), "Open bill").click();
+
+  await getButton(page, "Increase: Prosecco").click({ clickCount: 4 });
+
+  await expect(page.getByText("5 × 90 ₼")).toBeVisible();
+  expect((await readDocument(`reservations/${reservation.id}`)).total).toBe(49500);
+});
+
+test("a guest joins the queue, is called and is admitted to a table", async () => {
+  const [guestPage, adminPage] = await Promise.all([openHome("anna"), openNight()]);
+  await getButton(adminPage, "Queue").click();
+  const entryCard = adminPage.getByTestId(/^queue-entry-/).filter({ hasText: "Анна Каримова" });
+
+  await getTab(guestPage, "Queue").click();
+  await getButton(guestPage, "Join the queue").click();
+  await getButton(entryCard, "Call in").click();
+  await expect(getHeading(guestPage, "It’s your turn")).toBeVisible();
+
+  await expect(entryCard.getByRole("progressbar")).toBeVisible();
+  await getButton(entryCard, "Admit").click();
+  await adminPage.getByRole("radio", { name: /^T12 · Main/ }).click();
+  await getButton(adminPage, "Admit to T12").click();
+
+  await expect(getHeading(guestPage, "Welcome in")).toBeVisible();
+  expect(await findDocuments("reservations", { userId: "anna" })).toMatchObject([
+    { status: "seated", tableId: "T12", guests: 2 },
+  ]);
+});

@@ -1,0 +1,23 @@
+import { getButton } from "./navigation";
+
+/** From Home, opens tonight's list. */
+export const openNightList = async (page) => {
+  await page.getByRole("button", { name: /^Admin area/ }).click();
+  await page.getByRole("tab", { name: /^To confirm/ }).waitFor();
+};
+
+/** Searches the night's list and returns the card of `reservation`. */
+export const findParty = async (page, { id, entryCode }) => {
+  await page.getByRole("searchbox").fill(entryCode);
+  return page.getByTestId(`party-${id}`);
+};
+
+export const scanCode = async (page, code) => {
+  await page.getByLabel("Scanned code").fill(code);
+  await page.getByLabel("Scanned code").press("Enter");
+};
+
+export const typeCode = async (page, code) => {
+  await page.getByRole("textbox", { name: "Entry code" }).fill(code);
+  await getButton(page, "Check the code").click();
+};
