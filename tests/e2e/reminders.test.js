@@ -1,13 +1,23 @@
 import { HOUR_MS } from "@khazri/domain/businessDate";
 import { addReservation } from "../../dev/seed/seedHelpers";
 import { getNightTime } from "../../dev/seed/seedTimes";
-import { callFunctionAs, database, getTab, logOut, openApp, signIn, waitUntil } from "./support";
+import {
+  callFunctionAs,
+  database,
+  getButton,
+  getTab,
+  logOut,
+  openApp,
+  signIn,
+  waitUntil,
+} from "./support";
 import {
   getNotificationBanner,
   listScheduled,
   setPermission,
   waitForScheduledCount,
 } from "./support/notifications";
+import { fillWizard } from "./support/wizard";
 
 /** Signs Anna in with one reservation, and resolves once its two reminders are scheduled. */
 const openWithReservation = async ({ status = "confirmed", appOptions } = {}) => {
@@ -19,6 +29,17 @@ const openWithReservation = async ({ status = "confirmed", appOptions } = {}) =>
   await waitForScheduledCount(app, 2);
   return { app, page: app.page, reservationId: id, startAt };
 };
+
+test("allowing notifications after the first booking schedules its reminders", async () => {
+  const app = await openApp();
+  await signIn(app.page, "anna");
+  await fillWizard(app.page);
+  await getButton(app.page, "Reserve T12").click();
+
+  await getButton(app.page, "Allow").click();
+
+  await waitForScheduledCount(app, 2);
+});
 
 test("a cancellation by the club notifies and leaves no reminder", async () => {
   const { app, page, reservationId } = await openWithReservation();

@@ -6,6 +6,7 @@ import spacing from "@assets/spacing";
 import AdminBadge from "@components/AdminBadge";
 import AppText from "@components/AppText";
 import MinimumSpendProgress from "@components/menu/MinimumSpendProgress";
+import NotificationPrompt from "@components/notification/NotificationPrompt";
 import OfflineTag from "@components/OfflineTag";
 import Receipt from "@components/receipt/Receipt";
 import ReservationStatusTag from "@components/reservation/ReservationStatusTag";
@@ -79,6 +80,7 @@ const LoadedDetail = ({ reservation, isNew }) => {
       </View>
       {isAdmin && !isOwner && <GuestCard reservation={reservation} />}
       {hasInlineActions && <EditActionBar actions={editActions} onAction={startAction} />}
+      {isJustBooked && isOwner && <NotificationPrompt subject="reservation" />}
       <ReceiptEntrance isAnimated={isNew}>
         <Receipt
           reservation={reservation}
