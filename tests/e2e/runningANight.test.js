@@ -1,4 +1,5 @@
 import { addReservation } from "../../dev/seed/seedHelpers";
+import { getNightTime } from "../../dev/seed/seedTimes";
 import {
   database,
   findDocuments,
@@ -52,6 +53,16 @@ test("the guest sees why a request was declined", async () => {
   await getButton(adminPage, "Decline request").click();
 
   await expect(getVisibleText(guestPage, "The hall is being repainted")).toBeVisible();
+});
+
+test("a request for another night is reached from tonight's list", async () => {
+  const startAt = getNightTime(Date.now(), 8, "23:00");
+  const { id } = await addReservation({ database }, { userId: "anna", status: "pending", startAt });
+  const page = await openNight();
+
+  await page.getByRole("button", { name: /^\w{3} \d+ \w{3} · 1$/ }).click();
+
+  await expect(page.getByTestId(`party-${id}`)).toContainText("Анна Каримова");
 });
 
 test("every quick tap on a bill's line is saved", async () => {

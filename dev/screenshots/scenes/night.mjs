@@ -126,6 +126,30 @@ export default [
     },
   },
   {
+    name: "empty-bill",
+    username: "door",
+    prepare: async (backend) => {
+      await backend.openClubAllDay();
+      await addReservation(backend, { userId: "anna" });
+    },
+    run: async (context) => {
+      const { page, app, t, capture } = context;
+      await openNight(context);
+      await page.getByRole("searchbox").fill("Анна");
+      await pressButton(page, t("door.checkIn"));
+      await pressButton(page, t("door.undo"));
+      await waitForHeading(page, t("door.titles.undone"));
+      await capture("door-undone");
+      await pressButton(page, t("door.checkIn"));
+      await pressButton(page, t("night.openBill"));
+      await waitForHeading(page, t("bill.empty.title"));
+      await capture("bill-empty");
+      await app.goOffline();
+      await page.getByRole("button", { name: t("common.retry") }).waitFor();
+      await capture("bill-offline");
+    },
+  },
+  {
     name: "queue",
     username: "door",
     prepare: async (backend) => {

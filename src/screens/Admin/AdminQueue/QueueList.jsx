@@ -89,6 +89,6 @@ export default QueueList;
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md },
-  emptyState: { paddingTop: "18%" },
+  emptyState: { paddingTop: spacing.xxl },
   tiles: { flexDirection: "row", gap: spacing.sm },
 });

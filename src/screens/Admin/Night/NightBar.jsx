@@ -5,20 +5,18 @@ import ScanLine from "lucide-react-native/icons/scan-line";
 import Settings from "lucide-react-native/icons/settings";
 import Users from "lucide-react-native/icons/users";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 import spacing from "@assets/spacing";
 import BottomBar from "@components/BottomBar";
 import Button from "@components/Button";
 import IconButton from "@components/IconButton";
 import routeNames from "@navigation/routeNames";
-
-/** Below this window width the scan button has room for its label only. */
-const MIN_WIDTH_FOR_SCAN_ICON = 360;
+import useIsNarrowWindow from "./useIsNarrowWindow";
 
 const NightBar = ({ businessDate }) => {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowWindow();
 
   return (
     <BottomBar isRow>
@@ -33,7 +31,7 @@ const NightBar = ({ businessDate }) => {
         onPress={() => navigate(routeNames.adminQueue)}
       />
       <Button
-        icon={width / fontScale >= MIN_WIDTH_FOR_SCAN_ICON ? ScanLine : undefined}
+        icon={isNarrow ? undefined : ScanLine}
         label={t("night.bar.scan")}
         onPress={() => navigate(routeNames.door)}
         style={styles.scan}

@@ -8,6 +8,7 @@ import OfflineTag from "@components/OfflineTag";
 import ScreenHeader from "@components/ScreenHeader";
 import useConnection from "@hooks/useConnection";
 import useFormatters from "@hooks/useFormatters";
+import useIsNarrowWindow from "./useIsNarrowWindow";
 
 const MAX_DAYS_AHEAD = 366;
 
@@ -18,6 +19,10 @@ const NightHeader = ({ businessDate, tonight, pendingCounts, onSelect }) => {
   const [isCalendarVisible, setIsCalendarVisible] = useState(false);
   const isTonight = businessDate === tonight;
   const { weekday, day } = getNightParts(businessDate);
+  const isNarrow = useIsNarrowWindow();
+  const tonightTitle = isNarrow
+    ? t("common.tonight")
+    : `${t("common.tonight")} · ${weekday} ${day}`;
 
   const marks = Object.fromEntries(
     pendingCounts.map(([date, count]) => [
@@ -34,7 +39,7 @@ const NightHeader = ({ businessDate, tonight, pendingCounts, onSelect }) => {
   return (
     <>
       <ScreenHeader
-        title={isTonight ? `${t("common.tonight")} · ${weekday} ${day}` : formatNight(businessDate)}
+        title={isTonight ? tonightTitle : formatNight(businessDate)}
         onTitlePress={() => setIsCalendarVisible(true)}
         right={isOffline ? <OfflineTag /> : <AdminBadge />}
       />

@@ -23,15 +23,17 @@ const OtherNightRequests = ({ pendingCounts, onSelect }) => {
         message={t("night.pendingOnOtherNights", { count: totalCount })}
         style={styles.notice}
       />
-      <ChipRow isFullBleed={false} style={styles.chips}>
-        {pendingCounts.map(([businessDate, count]) => (
-          <Chip
-            key={businessDate}
-            label={`${formatNight(businessDate)} · ${count}`}
-            onPress={() => onSelect(businessDate)}
-          />
-        ))}
-      </ChipRow>
+      <View style={styles.chips}>
+        <ChipRow isFullBleed={false}>
+          {pendingCounts.map(([businessDate, count]) => (
+            <Chip
+              key={businessDate}
+              label={`${formatNight(businessDate)} · ${count}`}
+              onPress={() => onSelect(businessDate)}
+            />
+          ))}
+        </ChipRow>
+      </View>
     </View>
   );
 };
