@@ -2,12 +2,10 @@ import { useTranslation } from "react-i18next";
 import { HOLD_DURATION_MS } from "@khazri/domain/tableStatus";
 import AppText from "@components/AppText";
 import useNow from "@hooks/useNow";
+import formatCountdown from "@utils/formatCountdown";
 
 const SECOND_MS = 1000;
 const WARNING_SECONDS = 60;
-
-const formatCountdown = (seconds) =>
-  `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, "0")}`;
 
 /** It keeps its own clock, so that only this line renders every second. */
 const HoldCountdown = ({ tableLabel, expiresAt }) => {
@@ -19,7 +17,7 @@ const HoldCountdown = ({ tableLabel, expiresAt }) => {
   return (
     <AppText variant="small" color={isEnding ? "warning" : "textMuted"}>
       {seconds > 0
-        ? t("wizard.hold.active", { table: tableLabel, time: formatCountdown(seconds) })
+        ? t("wizard.hold.active", { table: tableLabel, time: formatCountdown(remainingMs) })
         : t("wizard.hold.lapsed")}
     </AppText>
   );
