@@ -10,14 +10,8 @@ import Chip from "../Chip";
 import ChipRow from "../ChipRow";
 import Notice from "../Notice";
 import StateMessage from "../StateMessage";
+import groupByCategory from "./groupByCategory";
 import MenuItemRow from "./MenuItemRow";
-
-/** @returns {{ name: string, items: object[] }[]} In the order of each category's first item. */
-const groupByCategory = (menuItems) =>
-  [...new Set(menuItems.map((item) => item.category))].map((name) => ({
-    name,
-    items: menuItems.filter((item) => item.category === name),
-  }));
 
 /**
  * Fills its parent, which must have the screen's gutter and must not scroll.

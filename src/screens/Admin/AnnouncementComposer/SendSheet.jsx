@@ -33,7 +33,7 @@ const SendSheet = ({ sheet, onSent }) => {
       title={t("club.sendTitle")}
       message={t("club.sendMessage")}
       confirmLabel={t("club.sendNow")}
-      cancelLabel={t("common.keepEditing")}
+      cancelLabel={t("club.backToText")}
       onConfirm={confirmSending}
       onClose={sheet.close}
       onHidden={() => isSent.current && onSent()}

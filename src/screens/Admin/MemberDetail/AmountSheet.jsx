@@ -72,7 +72,6 @@ const AmountSheet = ({
       onClose={sheet.close}
       onHidden={() => form.reset()}
     >
-      <BalancePreview card={card} change={getSignedAmount({ type, amount: typedAmount })} />
       <MoneyField form={form} name="amount" label={t("members.amount")} hint={hint} />
       {quickAmounts.length > 0 && (
         <ChipRow>
@@ -89,6 +88,7 @@ const AmountSheet = ({
           ))}
         </ChipRow>
       )}
+      <BalancePreview card={card} change={getSignedAmount({ type, amount: typedAmount })} />
       {hasDescription && (
         <FormTextField
           form={form}

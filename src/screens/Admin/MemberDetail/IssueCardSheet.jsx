@@ -52,7 +52,6 @@ const IssueCardSheet = ({ sheet }) => {
       onClose={sheet.close}
       onHidden={resetForm}
     >
-      <GradientPicker value={gradientName} onChange={setChosenGradientName} />
       <FormTextField
         form={form}
         name="cardNumber"
@@ -62,6 +61,7 @@ const IssueCardSheet = ({ sheet }) => {
         inputMode="numeric"
         onChange={action.clearError}
       />
+      <GradientPicker value={gradientName} onChange={setChosenGradientName} />
     </ServerActionSheet>
   );
 };

@@ -15,25 +15,27 @@ const MemberIdentity = ({ member, photoUrl }) => {
 
   return (
     <View style={styles.identity}>
-      <Avatar name={displayName} photoUrl={photoUrl} size={64} />
-      <View style={styles.texts}>
-        <AppText role="heading" variant="section">
-          {displayName}
-        </AppText>
-        {Boolean(phone) && (
-          <AppText variant="small" color="textMuted">
-            {formatPhone(phone)}
+      <View style={styles.row}>
+        <Avatar name={displayName} photoUrl={photoUrl} size={64} />
+        <View style={styles.texts}>
+          <AppText role="heading" variant="section">
+            {displayName}
           </AppText>
+          {Boolean(phone) && (
+            <AppText variant="small" color="textMuted">
+              {formatPhone(phone)}
+            </AppText>
+          )}
+        </View>
+        {Boolean(phone) && (
+          <IconButton
+            icon={Phone}
+            label={t("members.call", { name: displayName })}
+            onPress={() => callPhone(phone)}
+          />
         )}
-        <MemberTags member={member} />
       </View>
-      {Boolean(phone) && (
-        <IconButton
-          icon={Phone}
-          label={t("members.call", { name: displayName })}
-          onPress={() => callPhone(phone)}
-        />
-      )}
+      <MemberTags member={member} />
     </View>
   );
 };
@@ -41,6 +43,7 @@ const MemberIdentity = ({ member, photoUrl }) => {
 export default MemberIdentity;
 
 const styles = StyleSheet.create({
-  identity: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  identity: { gap: spacing.sm },
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   texts: { flex: 1 },
 });
