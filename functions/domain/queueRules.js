@@ -46,6 +46,10 @@ export const estimateWaitMinutes = (position, settings) => position * settings.q
 
 export const getCallExpiryTime = (queueEntry) => queueEntry.calledAt + QUEUE_CALL_TIMEOUT_MS;
 
+/** In milliseconds, clamped to the call's duration because a phone's clock offset is inexact. */
+export const getRemainingCallTime = (queueEntry, now) =>
+  Math.min(Math.max(getCallExpiryTime(queueEntry) - now, 0), QUEUE_CALL_TIMEOUT_MS);
+
 /** Returns the entry's state at `now`: a call expires on time, before the sweep stores that. */
 export const getQueueEntryState = (queueEntry, now) =>
   queueEntry.state === "called" && now >= getCallExpiryTime(queueEntry)

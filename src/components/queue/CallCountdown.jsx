@@ -7,7 +7,7 @@ import Animated, {
   withRepeat,
   withTiming,
 } from "react-native-reanimated";
-import { getCallExpiryTime, QUEUE_CALL_TIMEOUT_MS } from "@khazri/domain/queueRules";
+import { getRemainingCallTime, QUEUE_CALL_TIMEOUT_MS } from "@khazri/domain/queueRules";
 import colors from "@assets/colors";
 import motion from "@assets/motion";
 import spacing, { radii } from "@assets/spacing";
@@ -39,11 +39,7 @@ const Halo = ({ color, peakScale }) => {
 const CallCountdown = ({ queueEntry, haloColor }) => {
   const { t } = useTranslation();
   const now = useQueueClock(queueEntry);
-  // The clock offset is inexact by a few seconds, so the difference can leave the call's range.
-  const remainingMs = Math.min(
-    Math.max(getCallExpiryTime(queueEntry) - now, 0),
-    QUEUE_CALL_TIMEOUT_MS,
-  );
+  const remainingMs = getRemainingCallTime(queueEntry, now);
 
   return (
     <View style={styles.countdown}>

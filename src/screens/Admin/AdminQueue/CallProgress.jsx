@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { getCallExpiryTime, QUEUE_CALL_TIMEOUT_MS } from "@khazri/domain/queueRules";
+import { getRemainingCallTime, QUEUE_CALL_TIMEOUT_MS } from "@khazri/domain/queueRules";
 import spacing from "@assets/spacing";
 import AppText from "@components/AppText";
 import ProgressBar from "@components/ProgressBar";
@@ -12,7 +12,7 @@ const SECOND_MS = 1000;
 const CallProgress = ({ entry }) => {
   const { t } = useTranslation();
   const now = useNow(SECOND_MS);
-  const remainingMs = Math.min(Math.max(getCallExpiryTime(entry) - now, 0), QUEUE_CALL_TIMEOUT_MS);
+  const remainingMs = getRemainingCallTime(entry, now);
 
   return (
     <View style={styles.countdown}>
