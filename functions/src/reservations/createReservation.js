@@ -34,6 +34,7 @@ import {
 } from "./orderPricing.js";
 import { addReservation, getReservationReference } from "./reservationStore.js";
 import { assertBookingEnabled, assertNoTimeError, assertPartyFits } from "./ruleChecks.js";
+import { ruleRefusals } from "./ruleRefusals.js";
 import { assertTableAvailable, getAvailabilityReference } from "./tableAvailability.js";
 import { getTableReference, parseTable, readTableFields } from "./tables.js";
 
@@ -51,6 +52,7 @@ const schema = v.pipe(
     guestPhone: v.nullish(phoneSchema),
     serviceChargeCancelled: v.nullish(v.boolean(), false),
     discount: v.nullish(amountSchema, 0),
+    isReplayOnly: v.nullish(v.boolean(), false),
   }),
   v.forward(
     v.check(({ guestName, guestPhone }) => Boolean(guestName) || !guestPhone),
@@ -110,6 +112,9 @@ const addBooking = async (reader, batch, input, context) => {
   const reservationId = reservationSnapshot.id;
   if (reservationSnapshot.exists) {
     return { reservationId };
+  }
+  if (input.isReplayOnly) {
+    throw ruleRefusals.requestNotReceived();
   }
 
   assertFieldsPermitted(input, caller);

@@ -15,6 +15,15 @@ export const ruleRefusals = defineRefusals({
       ru: "Бронирование в приложении приостановлено. Позвоните в клуб.",
     },
   }),
+  requestNotReceived: () => ({
+    status: "not-found",
+    message: "isReplayOnly is true and no reservation has this clientRequestId.",
+    detail: {
+      az: "Sorğunuz kluba çatmayıb. Masa hələ lazımdırsa, yenidən rezerv edin.",
+      en: "Your request never reached the club. If you still want a table, please reserve again.",
+      ru: "Ваш запрос не дошёл до клуба. Если стол ещё нужен, забронируйте его снова.",
+    },
+  }),
   startTimeNotOnSlot: () => ({
     status: "failed-precondition",
     message: "startAt is not on the hour or the half hour.",

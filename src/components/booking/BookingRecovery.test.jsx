@@ -2,24 +2,27 @@ import { act, screen } from "@testing-library/react-native";
 import { connectionEstablished } from "@redux/slices/connectionSlice";
 import { requestSubmitted, wizardClosed } from "@redux/slices/bookingSlice";
 import { signedIn } from "@redux/slices/sessionSlice";
-import { parseBakuTime } from "../../../tests/app/support/builders";
-import { createTestStore } from "../../../tests/app/support/createTestStore";
+import { NOW, parseBakuTime } from "@tests/app/support/builders";
+import { createTestStore } from "@tests/app/support/createTestStore";
 import {
   mockFunctions,
   rejectAsUnreachable,
   rejectWithRefusal,
-} from "../../../tests/app/support/mockFunctions";
-import { advanceTime, renderScreen } from "../../../tests/app/support/renderScreen";
-import { createDeferredResponse } from "../../../tests/app/support/renderWizard";
+} from "@tests/app/support/mockFunctions";
+import { advanceTime, renderScreen } from "@tests/app/support/renderScreen";
+import { createDeferredResponse } from "@tests/app/support/renderWizard";
 import BookingRecovery from "./BookingRecovery";
 
 const REQUEST = { clientRequestId: "request-1", startAt: parseBakuTime("2027-01-16 23:00") };
 const RESPONSE = { reservationId: "reservation-9" };
 
-const renderRecovery = async (createReservation, { isOffline, isWizardOpen = false } = {}) => {
+const renderRecovery = async (
+  createReservation,
+  { isOffline, isWizardOpen = false, submittedAt = NOW } = {},
+) => {
   const server = mockFunctions({ createReservation });
   const store = createTestStore({ isOffline });
-  store.dispatch(requestSubmitted(REQUEST));
+  store.dispatch(requestSubmitted({ ...REQUEST, submittedAt }));
   if (!isWizardOpen) {
     store.dispatch(wizardClosed());
   }
@@ -32,6 +35,11 @@ test("the stored request is resent with its clientRequestId", async () => {
   expect(server.createReservation.mock.calls).toEqual([
     [{ clientRequestId: "request-1", startAt: "2027-01-16T19:00:00.000Z" }],
   ]);
+});
+
+test("a request older than 15 minutes only asks for its outcome", async () => {
+  const { server } = await renderRecovery(() => RESPONSE, { submittedAt: NOW - 900001 });
+  expect(server.createReservation.mock.calls[0][0]).toMatchObject({ isReplayOnly: true });
 });
 
 test("a booked table leads to its reservation", async () => {

@@ -2,7 +2,7 @@ import { createSlice } from "@reduxjs/toolkit";
 
 /** Only `pendingRequest` survives a relaunch; the other fields are then undefined. */
 const initialState = {
-  /** The createReservation request whose outcome is not known yet. */
+  /** The createReservation request whose outcome is not known yet, and its `submittedAt`. */
   pendingRequest: null,
   /** True while the wizard that sent `pendingRequest` is open to report its outcome. */
   isOwnedByWizard: false,

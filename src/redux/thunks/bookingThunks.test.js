@@ -1,10 +1,10 @@
-import { NOW } from "../../../tests/app/support/builders";
-import { createTestStore } from "../../../tests/app/support/createTestStore";
+import { NOW } from "@tests/app/support/builders";
+import { createTestStore } from "@tests/app/support/createTestStore";
 import {
   mockFunctions,
   rejectAsUnreachable,
   rejectWithRefusal,
-} from "../../../tests/app/support/mockFunctions";
+} from "@tests/app/support/mockFunctions";
 import { selectPendingRequest } from "../slices/bookingSlice";
 import { signedIn } from "../slices/sessionSlice";
 import { submitReservation } from "./bookingThunks";

@@ -139,6 +139,16 @@ describe("replay", () => {
     expect(await bookTable(guest, request)).toBe(reservationId);
   });
 
+  it("returns the same id with isReplayOnly", async () => {
+    const reservationId = await bookTable(guest, request);
+    expect(await bookTable(guest, { ...request, isReplayOnly: true })).toBe(reservationId);
+  });
+
+  it("refuses a first attempt with isReplayOnly", async () => {
+    const attempt = bookTable(guest, { ...request, isReplayOnly: true });
+    expect(await getErrorCode(attempt)).toBe("requestNotReceived");
+  });
+
   it("does not revive a cancelled reservation", async () => {
     await cancelReservation(guest, await bookTable(guest, request));
     await bookTable(guest, request);
