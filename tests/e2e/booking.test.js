@@ -15,11 +15,13 @@ import {
 import {
   fillWizard,
   getHeading,
+  getQrCode,
   getTable,
   NIGHT_OFFSET,
   openConfirmStep,
   openDateStep,
   openGuestsStep,
+  openMapNight,
   pickNight,
   pressContinue,
 } from "./support/wizard";
@@ -30,8 +32,6 @@ const openHome = async (username, options) => {
   return page;
 };
 
-const getQrCode = (page) => page.getByLabel("Entry QR code").filter({ visible: true });
-
 const findNightReservations = (filters) =>
   findDocuments("reservations", {
     businessDate: getNightDate(Date.now(), NIGHT_OFFSET),
@@ -40,7 +40,7 @@ const findNightReservations = (filters) =>
 
 test("tapping T12 on the map opens the wizard with Main and T12 preselected", async () => {
   const page = await openHome("anna");
-  await getTab(page, "Map").click();
+  await openMapNight(page);
   await getTable(page, "T12").click();
 
   await expect(getHeading(page, "When are you coming?")).toBeVisible();
@@ -52,7 +52,7 @@ test("tapping T12 on the map opens the wizard with Main and T12 preselected", as
 
 test("six taps lead from the map to the entry QR code", async () => {
   const page = await openHome("anna");
-  await getTab(page, "Map").click();
+  await openMapNight(page);
 
   await getTable(page, "T12").click();
   await pressContinue(page);

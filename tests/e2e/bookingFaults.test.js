@@ -12,11 +12,9 @@ import {
   signIn,
   waitUntil,
 } from "./support";
-import { fillWizard, NIGHT_OFFSET } from "./support/wizard";
+import { fillWizard, getQrCode, NIGHT_OFFSET } from "./support/wizard";
 
 const findReservations = (userId) => findDocuments("reservations", { userId });
-
-const getQrCode = (page) => page.getByLabel("Entry QR code").filter({ visible: true });
 
 const openConfirmStepAsAnna = async (options) => {
   const app = await openApp(options);
@@ -83,6 +81,17 @@ test("a relaunch reports the refusal of a request that never arrived", async () 
 
   await expect(app.page.getByText("Your table wasn’t booked")).toBeVisible();
   await expect(app.page.getByText(/Table T12 is already booked for that night/)).toBeVisible();
+});
+
+test("a relaunch an hour later does not book a request that never arrived", async () => {
+  const app = await openConfirmStepAsAnna({ clockTime: Date.now() });
+  await submitWithoutSending(app);
+  await app.page.clock.setSystemTime(Date.now() + HOUR_MS);
+  app.restoreBackend();
+  await app.relaunch();
+
+  await expect(app.page.getByText(/Your request never reached the club/)).toBeVisible();
+  expect(await findReservations("anna")).toHaveLength(0);
 });
 
 test("a session revoked in the wizard ends on Login", async () => {

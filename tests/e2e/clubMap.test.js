@@ -1,23 +1,14 @@
 import { addReservation } from "../../dev/seed/seedHelpers";
-import { getNightDate, getNightTime } from "../../dev/seed/seedTimes";
-import { database, openApp, openClubAllDay, signIn, waitUntil } from "./support";
+import { getNightTime } from "../../dev/seed/seedTimes";
+import { database, getTab, openApp, signIn, waitUntil } from "./support";
+import { getTable, NIGHT_OFFSET, openMapNight } from "./support/wizard";
 
 const POLL_INTERVAL_MS = 30000;
-const NIGHT_OFFSET = 2;
 
-const getTable = (page, description) =>
-  page.getByRole("button", { name: new RegExp(`^${description},`) });
-
-/** Opens the map on a night that can be booked at any time of day. */
 const openMap = async (options) => {
-  await openClubAllDay();
   const app = await openApp(options);
-  const { page } = app;
-  await signIn(page, "anna");
-  await page.getByRole("tab", { name: "Map" }).click();
-  const day = Number(getNightDate(Date.now(), NIGHT_OFFSET).slice(-2));
-  await page.getByRole("button", { name: new RegExp(`^\\w{3} ${day}$`) }).click();
-  await expect(getTable(page, "T12, free")).toBeVisible();
+  await signIn(app.page, "anna");
+  await openMapNight(app.page);
   return app;
 };
 
@@ -78,13 +69,13 @@ test("a table reserved on the server turns reserved within 30 seconds, with no s
 
 test("the map does not poll while another tab is focused", async () => {
   const { page } = await openMap({ clockTime: Date.now() });
-  await page.getByRole("tab", { name: "Profile" }).click();
+  await getTab(page, "Profile").click();
   await expect(getTable(page, "T12")).toBeHidden();
   const pollRequests = recordPollRequests(page);
 
   await page.clock.runFor(2 * POLL_INTERVAL_MS);
   const unfocusedRequestCount = pollRequests.length;
-  await page.getByRole("tab", { name: "Map" }).click();
+  await getTab(page, "Map").click();
 
   // The poll on return shows that requests are being recorded.
   await waitUntil(() => pollRequests.length > unfocusedRequestCount);

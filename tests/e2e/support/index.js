@@ -5,6 +5,7 @@ import { launchApp } from "../../../dev/automation/launchApp.mjs";
 import { launchBrowser } from "../../../dev/automation/launchBrowser.mjs";
 import { getPortOffset, getPorts } from "../../../dev/stack/settings.mjs";
 import { locatorMatchers } from "./locatorMatchers";
+import { ROLLOVER_TIMEOUT_MS, waitForRollover } from "./waitForRollover";
 
 export * from "./navigation";
 export { signIn, TEST_PASSWORD } from "../../../dev/automation/signIn.mjs";
@@ -55,6 +56,8 @@ expect.extend(locatorMatchers);
 beforeAll(async () => {
   browser = await launchBrowser();
 });
+
+beforeEach(waitForRollover, ROLLOVER_TIMEOUT_MS);
 
 beforeEach(() => backend.reset());
 

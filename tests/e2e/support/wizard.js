@@ -1,5 +1,5 @@
 import { getNightDate } from "../../../dev/seed/seedTimes.js";
-import { getButton } from "./navigation";
+import { getButton, getTab } from "./navigation";
 
 /** A night on which the seed books no table. */
 export const NIGHT_OFFSET = 8;
@@ -11,10 +11,10 @@ export const getHeading = (page, name) => page.getByRole("heading", { name, exac
 
 export const pressContinue = (page) => getButton(page, "Continue").click();
 
-export const pickNight = (page, nightOffset = NIGHT_OFFSET) => {
-  const day = Number(getNightDate(Date.now(), nightOffset).slice(-2));
-  return page.getByRole("button", { name: new RegExp(`^\\w{3} ${day} \\w{3}$`) }).click();
-};
+const getDayOfMonth = () => Number(getNightDate(Date.now(), NIGHT_OFFSET).slice(-2));
+
+export const pickNight = (page) =>
+  page.getByRole("button", { name: new RegExp(`^\\w{3} ${getDayOfMonth()} \\w{3}$`) }).click();
 
 /** From Home, opens the wizard and picks the night NIGHT_OFFSET. */
 export const openDateStep = async (page) => {
@@ -44,3 +44,12 @@ export const fillWizard = async (page) => {
   await openGuestsStep(page);
   await openConfirmStep(page);
 };
+
+/** From Home, opens the map on the night NIGHT_OFFSET, which can be booked at any time of day. */
+export const openMapNight = async (page) => {
+  await getTab(page, "Map").click();
+  await page.getByRole("button", { name: new RegExp(`^\\w{3} ${getDayOfMonth()}$`) }).click();
+  await getTable(page, "T12, free").waitFor();
+};
+
+export const getQrCode = (page) => page.getByLabel("Entry QR code").filter({ visible: true });
