@@ -22,6 +22,9 @@ const countHoursToOpening = (openHour) => (openHour - ROLLOVER_HOUR + 24) % 24;
 /** A `closeHour` equal to the rollover hour is the end of the business date, not its start. */
 const countHoursToClosing = (closeHour) => countHoursToOpening(closeHour) || 24;
 
+export const isOpenAllDay = ({ openHour, closeHour }) =>
+  openHour === ROLLOVER_HOUR && closeHour === ROLLOVER_HOUR;
+
 /** Hours must lie within one business date. 12 to 12 is open all day. */
 export const areOpeningHoursValid = ({ openHour, closeHour }) =>
   countHoursToOpening(openHour) < countHoursToClosing(closeHour);

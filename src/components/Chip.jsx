@@ -1,5 +1,5 @@
-import { StyleSheet } from "react-native";
-import colors from "@assets/colors";
+import { StyleSheet, View } from "react-native";
+import colors, { getToneToken } from "@assets/colors";
 import spacing, { radii, sizes } from "@assets/spacing";
 import AppText from "./AppText";
 import Icon from "./Icon";
@@ -16,10 +16,15 @@ const SELECTED_LOOKS = {
   outlined: { backgroundColor: colors.surface, borderColor: colors.accent, color: "accent" },
 };
 
-/** @param {{ variant?: "filled" | "outlined" }} props `variant` is the look when selected. */
+/**
+ * @param {object} props
+ * @param {"filled" | "outlined"} [props.variant] The look when selected.
+ * @param {{ tone: string, label: string }} [props.mark] A second, smaller line.
+ */
 const Chip = ({
   label,
   icon,
+  mark,
   isSelected = false,
   variant = "filled",
   style,
@@ -29,15 +34,22 @@ const Chip = ({
 
   return (
     <Touchable
-      label={label}
+      label={mark ? `${label}, ${mark.label}` : label}
       aria-selected={isSelected}
       style={[styles.chip, frameColors, style]}
       {...touchableProps}
     >
       {icon && <Icon icon={icon} size={16} color={color} />}
-      <AppText variant="smallStrong" color={color} style={styles.label}>
-        {label}
-      </AppText>
+      <View style={styles.texts}>
+        <AppText variant="smallStrong" color={color}>
+          {label}
+        </AppText>
+        {mark && (
+          <AppText variant="caption" color={getToneToken(mark.tone)}>
+            {mark.label}
+          </AppText>
+        )}
+      </View>
     </Touchable>
   );
 };
@@ -56,5 +68,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     borderWidth: 1,
   },
-  label: { flexShrink: 1 },
+  texts: { flexShrink: 1, alignItems: "center" },
 });

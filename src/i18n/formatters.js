@@ -1,5 +1,7 @@
+import { isOpenAllDay } from "@khazri/domain/bookingRules";
 import {
   formatClockTime,
+  formatOpeningHours,
   getBusinessDate,
   isAfterMidnight,
   parseBusinessDate,
@@ -63,6 +65,9 @@ const createFormatters = (language) => {
       const { monthLong, year } = getTimeParts(time);
       return `${monthLong} ${year}`;
     },
+    /** "22:00–04:00", or "Open 24 hours" */
+    formatOpeningHours: (settings) =>
+      isOpenAllDay(settings) ? t("floor.openAllDay") : formatOpeningHours(settings),
     /** "1,234.50" */
     formatAmount: (amount) => formatAmount(amount, language),
     /** "1,234.50 ₼" */

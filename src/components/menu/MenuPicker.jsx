@@ -5,11 +5,9 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { MAX_LINE_QTY, MAX_ORDER_LINE_COUNT } from "@khazri/domain/reservationSchemas";
 import spacing from "@assets/spacing";
-import useFormatters from "@hooks/useFormatters";
-import Chip from "../Chip";
-import ChipRow from "../ChipRow";
 import Notice from "../Notice";
 import StateMessage from "../StateMessage";
+import CategoryChips from "./CategoryChips";
 import groupByCategory from "./groupByCategory";
 import MenuItemRow from "./MenuItemRow";
 
@@ -30,7 +28,6 @@ const MenuPicker = ({
   isDisabled = false,
 }) => {
   const { t } = useTranslation();
-  const { translateField } = useFormatters();
   const categories = useMemo(() => groupByCategory(menuItems), [menuItems]);
   const [categoryName, setCategoryName] = useState(null);
   const selectedCategory = categories.find(({ name }) => name === categoryName) ?? categories[0];
@@ -47,12 +44,6 @@ const MenuPicker = ({
   }
 
   const isOrderFull = Object.values(quantities).filter(Boolean).length >= MAX_ORDER_LINE_COUNT;
-
-  const formatCategory = ({ items }) => {
-    const label = translateField(items[0], "category");
-    const itemCount = items.reduce((sum, { id }) => sum + (quantities[id] ?? 0), 0);
-    return itemCount > 0 ? `${label} · ${itemCount}` : label;
-  };
 
   const renderItem = ({ item }) => {
     const qty = quantities[item.id] ?? 0;
@@ -72,16 +63,12 @@ const MenuPicker = ({
 
   return (
     <View style={styles.picker}>
-      <ChipRow>
-        {categories.map((category) => (
-          <Chip
-            key={category.name}
-            label={formatCategory(category)}
-            isSelected={category === selectedCategory}
-            onPress={() => setCategoryName(category.name)}
-          />
-        ))}
-      </ChipRow>
+      <CategoryChips
+        categories={categories}
+        quantities={quantities}
+        selectedName={selectedCategory.name}
+        onSelect={setCategoryName}
+      />
       {isOrderFull && (
         <Notice tone="warning" message={t("menu.orderFull", { limit: MAX_ORDER_LINE_COUNT })} />
       )}

@@ -32,8 +32,7 @@ const NightChips = ({
 
   const formatChipLabel = (date) => {
     const { weekday, day } = getNightParts(date);
-    const name = date === tonight ? t("common.tonight") : `${weekday} ${day}`;
-    return marks?.[date] ? `${name} · ${marks[date].label}` : name;
+    return date === tonight ? t("common.tonight") : `${weekday} ${day}`;
   };
 
   return (
@@ -44,6 +43,7 @@ const NightChips = ({
             key={date}
             variant="outlined"
             label={formatChipLabel(date)}
+            mark={marks?.[date]}
             isSelected={date === selectedDate}
             onLayout={createLayoutHandler(date)}
             onPress={() => onSelect(date)}

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { getOpeningTime, listStartTimeSlots } from "@khazri/domain/bookingRules";
+import { getOpeningTime, isOpenAllDay, listStartTimeSlots } from "@khazri/domain/bookingRules";
 import { formatClockTime, formatHour, isAfterMidnight } from "@khazri/domain/businessDate";
 import spacing from "@assets/spacing";
 import useAdapters from "@hooks/useAdapters";
@@ -29,6 +29,9 @@ const ArrivalTimePicker = ({ businessDate, settings, now, isAdmin = false, value
   const nightSlots = laterSlots.slice(eveningSlots.length);
   const areEarlySlotsVisible = isExpanded || earlySlots.some(({ startAt }) => startAt === value);
   const hours = { from: formatHour(settings.openHour), to: formatHour(settings.closeHour) };
+  const hoursMessage = isAdmin
+    ? t("reservation.time.adminHours", hours)
+    : t("reservation.time.hours", hours);
 
   const selectSlot = ({ startAt, isDisabled }) => {
     if (isDisabled) {
@@ -64,11 +67,7 @@ const ArrivalTimePicker = ({ businessDate, settings, now, isAdmin = false, value
           t("reservation.time.afterMidnight", getTimeParts(nightSlots[0].startAt)),
           nightSlots,
         )}
-      <Notice
-        message={
-          isAdmin ? t("reservation.time.adminHours", hours) : t("reservation.time.hours", hours)
-        }
-      />
+      <Notice message={isOpenAllDay(settings) ? t("reservation.time.allDay") : hoursMessage} />
     </View>
   );
 };

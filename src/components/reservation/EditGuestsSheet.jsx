@@ -1,16 +1,20 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useSelector } from "react-redux";
 import { getMaxPartySize } from "@khazri/domain/bookingRules";
 import { updateGuestCount } from "@api/services/reservationService";
 import useResource from "@hooks/useResource";
 import useServerAction from "@hooks/useServerAction";
+import { selectIsAdmin } from "@redux/selectors";
 import { presentToast } from "@utils/toast";
 import ResourceView from "../ResourceView";
+import LargePartyNotice from "./LargePartyNotice";
 import PartySizePicker from "./PartySizePicker";
 import ReservationActionSheet from "./ReservationActionSheet";
 
 const EditGuestsSheet = ({ reservation, isVisible, onClose }) => {
   const { t } = useTranslation();
+  const isAdmin = useSelector(selectIsAdmin);
   const settingsResource = useResource("reservationSettings");
   const { data: tables = [] } = useResource("tables");
   const action = useServerAction(updateGuestCount);
@@ -27,6 +31,21 @@ const EditGuestsSheet = ({ reservation, isVisible, onClose }) => {
     }
   };
 
+  const renderPicker = (settings) => {
+    const tableLimit = getMaxPartySize({ seats }, settings);
+    return (
+      <>
+        <PartySizePicker
+          value={guests}
+          tableLimit={tableLimit}
+          isDisabled={action.isPending}
+          onChange={setDraftGuests}
+        />
+        {guests >= tableLimit && !isAdmin && <LargePartyNotice />}
+      </>
+    );
+  };
+
   return (
     <ReservationActionSheet
       reservation={reservation}
@@ -40,14 +59,7 @@ const EditGuestsSheet = ({ reservation, isVisible, onClose }) => {
       onHidden={() => setDraftGuests(null)}
     >
       <ResourceView resources={[settingsResource]} isCompact>
-        {(settings) => (
-          <PartySizePicker
-            value={guests}
-            tableLimit={getMaxPartySize({ seats }, settings)}
-            isDisabled={action.isPending}
-            onChange={setDraftGuests}
-          />
-        )}
+        {renderPicker}
       </ResourceView>
     </ReservationActionSheet>
   );

@@ -2,6 +2,7 @@ import { memo } from "react";
 import { useNavigation } from "@react-navigation/native";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import QrCode from "lucide-react-native/icons/qr-code";
+import RotateCw from "lucide-react-native/icons/rotate-cw";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { isActiveStatus } from "@khazri/domain/reservationStatus";
@@ -11,6 +12,7 @@ import useFormatters from "@hooks/useFormatters";
 import routeNames from "@navigation/routeNames";
 import AppText from "../AppText";
 import Icon from "../Icon";
+import IconButton from "../IconButton";
 import Surface from "../Surface";
 import Touchable from "../Touchable";
 import ReservationStatusTag from "./ReservationStatusTag";
@@ -19,8 +21,8 @@ import { isEntryCodeVisible } from "./statusAppearance";
 /** Below this window width the card uses less padding, so that its title keeps to one line. */
 const COMPACT_WIDTH = 360;
 
-/** Opens the reservation; its QR button opens the entry code. */
-const ReservationCard = ({ reservation, style }) => {
+/** Opens the reservation. Its button opens the entry code or, with `canBookAgain`, the wizard. */
+const ReservationCard = ({ reservation, canBookAgain = false, style }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatters = useFormatters();
@@ -29,6 +31,8 @@ const ReservationCard = ({ reservation, style }) => {
   const { weekday, day } = formatters.getNightParts(businessDate);
   const isActive = isActiveStatus(status);
   const hasQrButton = isEntryCodeVisible(status);
+  const hasBookAgainButton = canBookAgain && !isActive;
+  const hasChevron = !hasQrButton && !hasBookAgainButton && !isCompact;
 
   const title = [
     formatters.translateField(reservation.hall, "name"),
@@ -64,7 +68,7 @@ const ReservationCard = ({ reservation, style }) => {
             </AppText>
           </View>
         </View>
-        {!hasQrButton && !isCompact && <Icon icon={ChevronRight} size={18} color="textMuted" />}
+        {hasChevron && <Icon icon={ChevronRight} size={18} color="textMuted" />}
       </Touchable>
       {hasQrButton && (
         <Touchable
@@ -74,6 +78,15 @@ const ReservationCard = ({ reservation, style }) => {
         >
           <Icon icon={QrCode} size={26} color="textInverse" strokeWidth={2} />
         </Touchable>
+      )}
+      {hasBookAgainButton && (
+        <IconButton
+          icon={RotateCw}
+          label={t("reservation.list.bookAgain", { table: reservation.tableLabel })}
+          onPress={() =>
+            navigation.navigate(routeNames.wizard, { sourceReservationId: reservationId })
+          }
+        />
       )}
     </Surface>
   );

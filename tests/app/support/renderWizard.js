@@ -3,7 +3,10 @@ import { getResourceKey } from "@redux/resourceKey";
 import Wizard from "@screens/Main/Wizard/Wizard";
 import { buildMenuItem, buildTable, NOW } from "./builders";
 import { mockFunctions } from "./mockFunctions";
-import { renderScreen } from "./renderScreen";
+import { advanceTime, renderScreen } from "./renderScreen";
+
+/** A new step ignores presses on its footer for this long. */
+const DOUBLE_TAP_INTERVAL_MS = 300;
 
 export const AVAILABILITY_KEY = getResourceKey("upcomingAvailability", { firstDate: "2027-01-16" });
 
@@ -46,7 +49,10 @@ export const renderWizard = async ({ functions, resources, ...options } = {}) =>
     },
     ...options,
   });
-  const press = (name) => view.user.press(getButton(name));
+  const press = async (name) => {
+    await advanceTime(DOUBLE_TAP_INTERVAL_MS);
+    await view.user.press(getButton(name));
+  };
   const pressRepeatedly = async (name, count) => {
     for (let index = 0; index < count; index += 1) {
       await press(name);

@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
-import { formatHour } from "@khazri/domain/businessDate";
+import { formatOpeningHours } from "@khazri/domain/businessDate";
 import { updateReservationSettings } from "@api/services/clubService";
 import spacing, { sizes } from "@assets/spacing";
 import AppText from "@components/AppText";
@@ -66,7 +66,7 @@ const BookingSwitch = ({ settings }) => {
       <AppText variant="small" color="textMuted">
         {isOn
           ? t("club.bookingOnDetail", {
-              hours: `${formatHour(settings.openHour)}–${formatHour(settings.closeHour)}`,
+              hours: formatOpeningHours(settings),
             })
           : t("club.bookingOffDetail")}
       </AppText>

@@ -111,7 +111,7 @@ describe("nights", () => {
   test("a closed night offers the next night with a table", async () => {
     const reservationSettings = buildSettings({ closedDates: [SUNDAY] });
     const { user } = await renderMap({ resources: { reservationSettings } });
-    await user.press(getButton("Sun 17 · Closed"));
+    await user.press(getButton("Sun 17, Closed"));
     await user.press(getButton("See Mon 18 Jan"));
     expect(getButton("Mon 18")).toBeSelected();
   });

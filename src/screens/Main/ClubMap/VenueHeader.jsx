@@ -1,4 +1,3 @@
-import { formatOpeningHours } from "@khazri/domain/businessDate";
 import { useNavigation } from "@react-navigation/native";
 import Clock from "lucide-react-native/icons/clock";
 import Navigation from "lucide-react-native/icons/navigation";
@@ -44,7 +43,7 @@ const DirectionsButton = ({ venue }) => {
 
 const VenueHeader = ({ settings }) => {
   const { t } = useTranslation();
-  const { translateField } = useFormatters();
+  const { formatOpeningHours, translateField } = useFormatters();
   const navigation = useNavigation();
   const isAdmin = useSelector(selectIsAdmin);
   const { data: venue } = useResource("venue");

@@ -8,6 +8,7 @@ import Button from "@components/Button";
 import DiscardSheet from "@components/DiscardSheet";
 import MenuPicker from "@components/menu/MenuPicker";
 import MinimumSpendProgress from "@components/menu/MinimumSpendProgress";
+import useOrderSummary from "@components/menu/useOrderSummary";
 import Notice from "@components/Notice";
 import OfflineNotice from "@components/OfflineNotice";
 import Screen from "@components/Screen";
@@ -28,14 +29,14 @@ const listDeletedItems = (orderLines, menuItems, category) =>
 const PreOrderEditor = ({ reservation, menuItems }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatMoney, formatPrice } = useFormatters();
+  const { formatMoney } = useFormatters();
   const { isOffline } = useConnection();
   const draft = usePreOrderDraft(reservation, menuItems);
   const guard = useDiscardGuard(draft.isChanged);
   const [isReviewing, setIsReviewing] = useState(false);
 
-  const { orderLines, subtotal, total } = draft.bill;
-  const itemCount = orderLines.reduce((sum, line) => sum + line.qty, 0);
+  const { subtotal, total } = draft.bill;
+  const orderSummary = useOrderSummary(draft.bill);
   const listedItems = useMemo(
     () => [...menuItems, ...listDeletedItems(reservation.orderLines, menuItems, t("menu.offMenu"))],
     [menuItems, reservation.orderLines, t],
@@ -53,7 +54,7 @@ const PreOrderEditor = ({ reservation, menuItems }) => {
       header={<ScreenHeader title={t("reservation.preOrder.title")} />}
       footer={
         <BottomBar
-          title={`${t("menu.itemCount", { count: itemCount })} · ${formatPrice(subtotal)}`}
+          title={orderSummary}
           subtitle={t("reservation.preOrder.total", { total: formatMoney(total) })}
         >
           <Button

@@ -70,7 +70,9 @@ const LoadedDetail = ({ reservation, isNew }) => {
     >
       {isJustBooked && (
         <AppText role="heading" variant="title" align="center">
-          {t(`reservation.detail.booked.${status}`)}
+          {isOwner
+            ? t(`reservation.detail.booked.${status}`)
+            : t("reservation.detail.bookedForGuest")}
         </AppText>
       )}
       <View aria-live="polite" style={styles.tags}>

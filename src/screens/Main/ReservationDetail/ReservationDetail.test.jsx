@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { Share } from "react-native";
 import QRCode from "react-native-qrcode-svg";
-import { buildReservation, parseBakuTime } from "@tests/app/support/builders";
+import { buildManagerProfile, buildReservation, parseBakuTime } from "@tests/app/support/builders";
 import {
   renderReservationScreen,
   RESERVATION_KEY,
@@ -86,6 +86,14 @@ test("announces a new booking", async () => {
   expect(screen.getByText("The table is yours")).toBeOnTheScreen();
 });
 
+test("does not tell an admin that a guest's new table is theirs", async () => {
+  await renderDetail(
+    { userId: null },
+    { params: { isNew: true }, resources: { profile: buildManagerProfile() } },
+  );
+  expect(screen.getByText("Table reserved")).toBeOnTheScreen();
+});
+
 test("opens the full-screen code from the QR code", async () => {
   const { user, getCurrentRoute } = await renderDetail();
   await user.press(queryButton("Enlarge entry code 7KQ2MX"));
@@ -107,14 +115,17 @@ test("shares the time, table, address and map link, and no code", async () => {
   });
 });
 
-test("books a past table again", async () => {
-  const { user, getCurrentRoute } = await renderDetail(PAID_FIELDS);
-  await user.press(queryButton("Book this table again"));
-  expect(getCurrentRoute()).toMatchObject({
-    name: "Wizard",
-    params: { sourceReservationId: "reservation-1" },
-  });
-});
+test.each([PAID_FIELDS, { status: "cancelled", cancelledBy: "club" }, { status: "noShow" }])(
+  "books a $status reservation again",
+  async (fields) => {
+    const { user, getCurrentRoute } = await renderDetail(fields);
+    await user.press(queryButton("Book this table again"));
+    expect(getCurrentRoute()).toMatchObject({
+      name: "Wizard",
+      params: { sourceReservationId: "reservation-1" },
+    });
+  },
+);
 
 test("shows the cached code offline and offers Retry instead of changes", async () => {
   await renderReservationScreen(ReservationDetail, LOADING, {

@@ -3,16 +3,15 @@ import Clock from "lucide-react-native/icons/clock";
 import MapPin from "lucide-react-native/icons/map-pin";
 import MessageSquareText from "lucide-react-native/icons/message-square-text";
 import Phone from "lucide-react-native/icons/phone";
-import Wallet from "lucide-react-native/icons/wallet";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { getCancellationDeadline, isPastCancellationDeadline } from "@khazri/domain/bookingRules";
 import { formatPhone } from "@khazri/domain/phone";
-import { calculateMinimumTotal, calculateShortfall } from "@khazri/domain/totals";
 import spacing from "@assets/spacing";
 import Divider from "@components/Divider";
 import ListRow from "@components/ListRow";
 import Notice from "@components/Notice";
+import PaymentNotice from "@components/reservation/PaymentNotice";
 import Surface from "@components/Surface";
 import useFormatters from "@hooks/useFormatters";
 import useResource from "@hooks/useResource";
@@ -23,24 +22,17 @@ import { callPhone } from "@utils/externalLinks";
 const VisitNotes = ({ reservation, now, isAdmin }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDateTime, formatPrice, translateField } = useFormatters();
+  const { formatDateTime, translateField } = useFormatters();
   const { data: venue } = useResource("venue");
   const { startAt, note } = reservation;
 
-  const paymentMessage =
-    calculateShortfall(reservation) > 0
-      ? t("reservation.notes.payMinimum", {
-          minSpend: formatPrice(reservation.minSpend),
-          minimumTotal: formatPrice(calculateMinimumTotal(reservation)),
-        })
-      : t("reservation.notes.pay");
   const deadlineMessage = isPastCancellationDeadline(startAt, now)
     ? t("reservation.notes.deadlinePassed")
     : t("reservation.notes.deadline", { time: formatDateTime(getCancellationDeadline(startAt)) });
 
   return (
     <View style={styles.notes}>
-      <Notice icon={Wallet} message={paymentMessage} />
+      <PaymentNotice bill={reservation} minSpend={reservation.minSpend} />
       {!isAdmin && <Notice icon={Clock} message={deadlineMessage} />}
       {Boolean(note) && (
         <Notice icon={MessageSquareText} message={t("reservation.notes.note", { note })} />

@@ -76,6 +76,12 @@ test("limits the party to the table's seats", async () => {
   expect(screen.getByRole("button", { name: "Increase: Guests" })).toBeDisabled();
 });
 
+test("offers help to a party that fills its table", async () => {
+  const { pressButton } = await renderDetail({ guests: 6 });
+  await pressButton("Edit guests");
+  expect(screen.getByText(/^A bigger party\?/)).toBeOnTheScreen();
+});
+
 test("saves a new arrival time", async () => {
   const { changeArrivalTime } = mockFunctions({ changeArrivalTime: () => {} });
   const { pressButton } = await renderDetail();

@@ -18,7 +18,7 @@ const renderRow = ({ item }) =>
     <SectionHeader variant="overline" title={item.title} />
   ) : (
     <View style={styles.row}>
-      <ReservationCard reservation={item.reservation} />
+      <ReservationCard reservation={item.reservation} canBookAgain />
     </View>
   );
 

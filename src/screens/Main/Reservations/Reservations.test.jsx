@@ -66,6 +66,18 @@ test("shows the total of a paid visit", async () => {
   expect(screen.getByText("198.00 ₼")).toBeOnTheScreen();
 });
 
+test.each(["billCompleted", "cancelled", "noShow"])(
+  "books a %s reservation again from its card",
+  async (status) => {
+    const { user, getCurrentRoute } = await renderPastList([buildPaidReservation({ status })]);
+    await user.press(queryButton("Book T12 again"));
+    expect(getCurrentRoute()).toMatchObject({
+      name: "Wizard",
+      params: { sourceReservationId: "reservation-1" },
+    });
+  },
+);
+
 test("requests a longer list at the end of a full page", async () => {
   const page = Array.from({ length: PAGE_SIZE }, (_, index) =>
     buildPaidReservation({ id: `past-${index}` }),

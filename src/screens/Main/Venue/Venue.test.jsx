@@ -1,5 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 import { Linking, Platform } from "react-native";
+import { buildSettings } from "@tests/app/support/builders";
 import { FAILED, LOADING, renderScreen } from "@tests/app/support/renderScreen";
 import { createFakeAdapters } from "../../../../dev/fakes/createFakeAdapters";
 import Venue from "./Venue";
@@ -18,6 +19,12 @@ test("it shows the address and the hours", async () => {
   await renderScreen(Venue);
   expect(screen.getByText("Neftçilər prospekti")).toBeOnTheScreen();
   expect(screen.getByText("22:00–04:00")).toBeOnTheScreen();
+});
+
+test("hours from 12 to 12 read as open all day", async () => {
+  const reservationSettings = buildSettings({ openHour: 12, closeHour: 12 });
+  await renderScreen(Venue, { resources: { reservationSettings } });
+  expect(screen.getByText("Open 24 hours")).toBeOnTheScreen();
 });
 
 test("the street map is the Yandex widget at the venue", async () => {

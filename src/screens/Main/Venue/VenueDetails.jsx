@@ -1,4 +1,3 @@
-import { formatOpeningHours } from "@khazri/domain/businessDate";
 import { formatPhone } from "@khazri/domain/phone";
 import Clock from "lucide-react-native/icons/clock";
 import MapPin from "lucide-react-native/icons/map-pin";
@@ -13,7 +12,7 @@ import { callPhone } from "@utils/externalLinks";
 
 const VenueDetails = ({ venue }) => {
   const { t } = useTranslation();
-  const { translateField } = useFormatters();
+  const { formatOpeningHours, translateField } = useFormatters();
   const { data: settings } = useResource("reservationSettings");
 
   return (

@@ -1,14 +1,14 @@
 import { act, screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
 import { connectionEstablished, connectionLost } from "@redux/slices/connectionSlice";
-import { buildSettings } from "../../../../tests/app/support/builders";
-import { advanceTime, FAILED, LOADING } from "../../../../tests/app/support/renderScreen";
+import { buildSettings } from "@tests/app/support/builders";
+import { advanceTime, FAILED, LOADING } from "@tests/app/support/renderScreen";
 import {
   AVAILABILITY_KEY,
   getButton,
   getHeading,
   renderWizard,
-} from "../../../../tests/app/support/renderWizard";
+} from "@tests/app/support/renderWizard";
 
 const DISABLED_SETTINGS = buildSettings({ mobileReservationEnabled: false });
 

@@ -15,9 +15,11 @@ export const priceDraft = (draft, { menuItems, settings: { serviceChargePct } })
   };
 };
 
+export const listUsableCards = (cards) => cards.filter((card) => !card.blocked);
+
 /** Returns the chosen one of the user's cards, else their primary one; never a blocked card. */
 export const getOwnCard = ({ ownCardId }, cards) => {
-  const usableCards = cards.filter((card) => !card.blocked);
+  const usableCards = listUsableCards(cards);
   return (
     usableCards.find((card) => card.id === ownCardId) ??
     usableCards.find((card) => card.isPrimary) ??

@@ -12,6 +12,8 @@ import { REBOOK_STEP } from "./wizardSteps";
  * @property {string | null} resumeStep Where to continue once a lost table is replaced.
  * @property {string} businessDate
  * @property {number | null} startAt Null on a night without a bookable time.
+ * @property {number | null} preferredStartAt The time that the user picked or is repeating, which
+ *   another night keeps. A default time is not kept, since it may only suit tonight.
  * @property {object | null} table As it was when picked, so that it outlives its document.
  * @property {"self" | "member" | "nonMember"} partyKind
  * @property {string | null} ownCardId
@@ -72,11 +74,12 @@ const createDraft = ({ club, params, source, now, isAdmin }) => {
   const businessDate = bookableDates.includes(params.businessDate)
     ? params.businessDate
     : (getDefaultNight({ club, table, now }) ?? getBusinessDate(now));
-  const preferredStartAt = source?.startAt;
+  const preferredStartAt = source?.startAt ?? null;
   return {
     ...EMPTY_DRAFT,
     businessDate,
     startAt: getDefaultStartTime({ businessDate, settings, now, isAdmin, preferredStartAt }),
+    preferredStartAt,
     table,
     ...(source && getRebookingFields({ club, source, table })),
   };

@@ -36,8 +36,11 @@ const draftSlice = createSlice({
   reducers: {
     stepOpened: (draft, { payload: step }) => moveToStep(draft, step),
     tableChangeRequested: returnToTableStep,
-    startPicked: (draft, { payload: { businessDate, startAt } }) => {
+    nightPicked: (draft, { payload: { businessDate, startAt } }) => {
       Object.assign(draft, { businessDate, startAt });
+    },
+    timePicked: (draft, { payload: startAt }) => {
+      Object.assign(draft, { startAt, preferredStartAt: startAt });
     },
     tablePicked: (draft, { payload: table }) => {
       draft.table = table;
@@ -80,7 +83,8 @@ const draftSlice = createSlice({
 export const {
   stepOpened,
   tableChangeRequested,
-  startPicked,
+  nightPicked,
+  timePicked,
   tablePicked,
   partyEdited,
   quantityChanged,

@@ -1,16 +1,13 @@
 import { act, screen } from "@testing-library/react-native";
 import { requestSubmitted, wizardClosed } from "@redux/slices/bookingSlice";
-import { buildOrderLine } from "../../../../tests/app/support/builders";
-import {
-  rejectAsUnreachable,
-  rejectWithRefusal,
-} from "../../../../tests/app/support/mockFunctions";
+import { buildOrderLine } from "@tests/app/support/builders";
+import { rejectAsUnreachable, rejectWithRefusal } from "@tests/app/support/mockFunctions";
 import {
   createDeferredResponse,
   getButton,
   getHeading,
   renderWizard,
-} from "../../../../tests/app/support/renderWizard";
+} from "@tests/app/support/renderWizard";
 
 const submitWith = async (createReservation) => {
   const view = await renderWizard({ functions: createReservation && { createReservation } });
@@ -62,6 +59,14 @@ test("a second press during a slow request sends nothing", async () => {
 
   expect(getButton("Reserve T12")).toBeBusy();
   expect(server.createReservation).toHaveBeenCalledTimes(1);
+});
+
+test("a double tap on the menu step's Continue does not reserve", async () => {
+  const { fillWizard, user, server } = await renderWizard();
+  await fillWizard();
+  await user.press(getButton("Reserve T12"));
+
+  expect(server.createReservation).not.toHaveBeenCalled();
 });
 
 test("the back action does nothing during a request", async () => {

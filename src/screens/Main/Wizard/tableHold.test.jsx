@@ -1,11 +1,8 @@
 import { act, screen } from "@testing-library/react-native";
 import { signedIn } from "@redux/slices/sessionSlice";
-import { buildAvailability, NOW } from "../../../../tests/app/support/builders";
-import {
-  rejectAsUnreachable,
-  rejectWithRefusal,
-} from "../../../../tests/app/support/mockFunctions";
-import { advanceTime } from "../../../../tests/app/support/renderScreen";
+import { buildAvailability, NOW } from "@tests/app/support/builders";
+import { rejectAsUnreachable, rejectWithRefusal } from "@tests/app/support/mockFunctions";
+import { advanceTime } from "@tests/app/support/renderScreen";
 import {
   AVAILABILITY_KEY,
   createDeferredResponse,
@@ -13,7 +10,7 @@ import {
   getHeading,
   HOLD_RESPONSE,
   renderWizard,
-} from "../../../../tests/app/support/renderWizard";
+} from "@tests/app/support/renderWizard";
 
 const OWN_HOLD = buildAvailability("T12", {
   status: "held",

@@ -14,16 +14,20 @@ const useNightChoice = () => {
     partySize: draft.guests,
     ownHoldId: choice.ownHoldId,
   });
-  const state = nights.find((night) => night.businessDate === businessDate)?.state;
+  // The night leaves `dates` when its last start time passes while the wizard is open.
+  const hasPassed = !dates.includes(businessDate);
+  const state = hasPassed
+    ? "passed"
+    : nights.find((night) => night.businessDate === businessDate)?.state;
   const hasOwnTable = Boolean(choice.table) && !choice.isLost;
-  const isBookable = isAdmin || (state !== "closed" && (state !== "full" || hasOwnTable));
+  const isOpenToGuest = state !== "closed" && (state !== "full" || hasOwnTable);
 
   return {
     dates,
     marks,
     state,
-    isBookable,
-    hasNoTables: state === "full" || state === "closed",
+    isBookable: !hasPassed && (isAdmin || isOpenToGuest),
+    hasNoTables: ["full", "closed", "passed"].includes(state),
     hasValidStart: startAt !== null && !getStartTimeError({ startAt, settings, now, isAdmin }),
     alternatives: listAlternativeNights(nights, businessDate).slice(0, MAX_ALTERNATIVE_COUNT),
   };

@@ -12,7 +12,7 @@ import routeNames from "@navigation/routeNames";
 import { selectIsAdmin } from "@redux/selectors";
 import { buildBookingRequest, getParty, priceDraft } from "../bookingRequest";
 import createDraft from "../createDraft";
-import draftReducer, { requestRefused, startPicked, stepOpened } from "../draftReducer";
+import draftReducer, { nightPicked, requestRefused, stepOpened } from "../draftReducer";
 import { describeTableChoice, isSameTarget } from "../tableChoice";
 import { getAdjacentStep } from "../wizardSteps";
 import useSubmission from "./useSubmission";
@@ -92,9 +92,9 @@ const useWizardState = ({ club, params, source }) => {
       (!settings.mobileReservationEnabled || draft.refusal?.errorCode === "bookingDisabled"),
     openNextStep: () => dispatch(stepOpened(getAdjacentStep(draft.step, 1))),
     pickNight: (businessDate) => {
-      const preferredStartAt = draft.startAt ?? source?.startAt;
+      const { preferredStartAt } = draft;
       const conditions = { businessDate, settings, now, isAdmin, preferredStartAt };
-      dispatch(startPicked({ businessDate, startAt: getDefaultStartTime(conditions) }));
+      dispatch(nightPicked({ businessDate, startAt: getDefaultStartTime(conditions) }));
     },
     holdTable: (table) =>
       tableHold.requestHold({ businessDate: draft.businessDate, tableId: table.id }),

@@ -10,7 +10,7 @@ import ListRow from "@components/ListRow";
 import Surface from "@components/Surface";
 import useAdapters from "@hooks/useAdapters";
 import useFormatters from "@hooks/useFormatters";
-import { getOwnCard } from "../bookingRequest";
+import { getOwnCard, listUsableCards } from "../bookingRequest";
 import { partyEdited } from "../draftReducer";
 import { useWizard } from "../WizardContext";
 
@@ -20,7 +20,7 @@ const CardPicker = () => {
   const { Gradient } = useAdapters();
   const { formatMoney } = useFormatters();
   const { club, draft, dispatch } = useWizard();
-  const cards = club.cards.filter((card) => !card.blocked);
+  const cards = listUsableCards(club.cards);
   if (cards.length < 2) {
     return null;
   }

@@ -1,15 +1,15 @@
 import CalendarCheck from "lucide-react-native/icons/calendar-check";
 import Phone from "lucide-react-native/icons/phone";
 import { useTranslation } from "react-i18next";
-import Notice from "@components/Notice";
 import ListRow from "@components/ListRow";
+import Notice from "@components/Notice";
 import Surface from "@components/Surface";
 import useFormatters from "@hooks/useFormatters";
 import useResource from "@hooks/useResource";
 import { callPhone } from "@utils/externalLinks";
 import { useWizard } from "../WizardContext";
 
-/** Says that the night is full or closed, and offers the nearest nights with a fitting table. */
+/** Says that the night is full, closed or passed, and offers the nearest nights with a fitting table. */
 const NightAlternatives = ({ state, alternatives }) => {
   const { t } = useTranslation();
   const { formatNight } = useFormatters();
@@ -24,11 +24,7 @@ const NightAlternatives = ({ state, alternatives }) => {
       <Notice
         tone="warning"
         isBoxed
-        title={
-          state === "closed"
-            ? t("wizard.date.closed", { night })
-            : t("wizard.date.full", { night, party })
-        }
+        title={t(`wizard.date.noTables.${state}`, { night, party })}
         message={hasAlternatives ? t("wizard.date.alternatives") : t("wizard.date.noAlternatives")}
       />
       {(hasAlternatives || Boolean(phone)) && (

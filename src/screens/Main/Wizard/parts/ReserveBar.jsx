@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { calculateMinimumTotal } from "@khazri/domain/totals";
 import spacing from "@assets/spacing";
 import AppText from "@components/AppText";
 import BottomBar from "@components/BottomBar";
@@ -11,14 +12,15 @@ import useFormatters from "@hooks/useFormatters";
 import { useWizard } from "../WizardContext";
 import HoldCountdown from "./HoldCountdown";
 
-/** It repeats the total, which a long receipt pushes off a small screen. */
+/** It repeats the least that the guest will pay, which a long receipt pushes off a small screen. */
 const ReserveBar = ({ isDisabled = false }) => {
   const { t } = useTranslation();
   const { isOffline } = useConnection();
-  const { formatMoney } = useFormatters();
+  const { formatMoney, formatPrice } = useFormatters();
   const { bill, hold, choice, submission, submit } = useWizard();
   const { isSending, isLocked, unresolvedError } = submission;
-  const tableLabel = choice.table.label;
+  const { label: tableLabel, minSpend } = choice.table;
+  const minimumTotal = calculateMinimumTotal({ ...bill, minSpend });
 
   return (
     <BottomBar>
@@ -34,7 +36,9 @@ const ReserveBar = ({ isDisabled = false }) => {
       {!isDisabled && (
         <View style={styles.summary}>
           <AppText variant="smallStrong">
-            {t("wizard.submit.total", { total: formatMoney(bill.total) })}
+            {minimumTotal > bill.total
+              ? t("wizard.submit.minimumTotal", { total: formatPrice(minimumTotal) })
+              : t("wizard.submit.total", { total: formatMoney(bill.total) })}
           </AppText>
           {isSending && (
             <AppText aria-live="polite" variant="small" color="textMuted">

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from "react";
+import { useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import motion from "@assets/motion";
@@ -10,6 +10,19 @@ import { useWizard } from "../WizardContext";
 import StepHeader from "./StepHeader";
 
 const SLIDE_DISTANCE = 72;
+const DOUBLE_TAP_INTERVAL_MS = 300;
+
+/** Each step's button is in the same position, so a double tap would skip a step or reserve. */
+const DoubleTapGuard = ({ children }) => {
+  const [isBlocking, setIsBlocking] = useState(true);
+
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setIsBlocking(false), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
+
+  return <View style={isBlocking && styles.blocking}>{children}</View>;
+};
 
 /** A step's screen. Its content slides in, and starts with the server's last refusal. */
 const StepFrame = ({ title, subtitle, footer, isScrollable = true, children }) => {
@@ -36,7 +49,7 @@ const StepFrame = ({ title, subtitle, footer, isScrollable = true, children }) =
     <View style={styles.frame}>
       <Screen
         header={<StepHeader />}
-        footer={footer}
+        footer={<DoubleTapGuard>{footer}</DoubleTapGuard>}
         isScrollable={isScrollable}
         scrollRef={scrollRef}
       >
@@ -62,4 +75,5 @@ const styles = StyleSheet.create({
   content: { gap: spacing.md, paddingTop: spacing.lg },
   filled: { flex: 1 },
   titles: { gap: 2 },
+  blocking: { pointerEvents: "none" },
 });

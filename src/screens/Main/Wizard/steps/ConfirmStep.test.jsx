@@ -2,13 +2,10 @@ import { screen } from "@testing-library/react-native";
 import {
   buildAvailability,
   buildManagerProfile,
+  buildReservation,
   parseBakuTime,
-} from "../../../../../tests/app/support/builders";
-import {
-  AVAILABILITY_KEY,
-  getButton,
-  renderWizard,
-} from "../../../../../tests/app/support/renderWizard";
+} from "@tests/app/support/builders";
+import { AVAILABILITY_KEY, getButton, renderWizard } from "@tests/app/support/renderWizard";
 
 const openConfirmStep = async (resources) => {
   const view = await renderWizard({ resources });
@@ -21,9 +18,30 @@ test("the least to pay includes the minimum spend and its service charge", async
   expect(screen.getByText("at least 275 ₼")).toBeOnTheScreen();
 });
 
+test("the footer gives the least to pay instead of a lower total", async () => {
+  await openConfirmStep();
+  expect(screen.getByText("Expect at least 275 ₼")).toBeOnTheScreen();
+});
+
 test("the cancellation deadline is stated", async () => {
   await openConfirmStep();
   expect(screen.getByText("Cancel until 21:00. We keep the table until 00:00.")).toBeOnTheScreen();
+});
+
+test("the deadline of a later night has its date", async () => {
+  const { fillWizard } = await renderWizard({
+    params: { businessDate: "2027-01-18", tableId: "T12" },
+  });
+  await fillWizard();
+
+  expect(screen.getByText(/^Cancel until 18 Jan, 21:00/)).toBeOnTheScreen();
+});
+
+test("a table that the guest already has that night is pointed out", async () => {
+  await openConfirmStep({
+    activeReservations: [buildReservation({ tableId: "T4", tableLabel: "T4" })],
+  });
+  expect(screen.getByText(/^You already have T4 that night/)).toBeOnTheScreen();
 });
 
 test("a deadline that has passed is a warning", async () => {

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import Notice from "@components/Notice";
 import ArrivalTimePicker from "@components/reservation/ArrivalTimePicker";
 import useFormatters from "@hooks/useFormatters";
-import { startPicked } from "../draftReducer";
+import { timePicked } from "../draftReducer";
 import useNightChoice from "../hooks/useNightChoice";
 import ContinueBar from "../parts/ContinueBar";
 import LostTableNotice from "../parts/LostTableNotice";
@@ -65,7 +65,7 @@ const DateStep = () => {
           now={now}
           isAdmin={isAdmin}
           value={startAt}
-          onChange={(time) => dispatch(startPicked({ businessDate, startAt: time }))}
+          onChange={(time) => dispatch(timePicked(time))}
         />
       )}
     </StepFrame>

@@ -3,13 +3,15 @@ import {
   buildAvailability,
   buildManagerProfile,
   buildSettings,
-} from "../../../../../tests/app/support/builders";
+  parseBakuTime,
+} from "@tests/app/support/builders";
+import { advanceTime } from "@tests/app/support/renderScreen";
 import {
   AVAILABILITY_KEY,
   getButton,
   renderWizard,
   WIZARD_TABLES,
-} from "../../../../../tests/app/support/renderWizard";
+} from "@tests/app/support/renderWizard";
 
 const FULL_NIGHT = WIZARD_TABLES.map(({ id }) => buildAvailability(id));
 const CLOSED_TONIGHT = buildSettings({ closedDates: ["2027-01-16"] });
@@ -26,12 +28,29 @@ test("without params the first night with a free table is selected", async () =>
   expect(getButton("Sun 17 Jan")).toBeSelected();
 });
 
-test("another night keeps the time", async () => {
+test("another night keeps a picked time", async () => {
   const { press } = await renderWizard();
   await press("01:30");
   await press("Mon 18 Jan");
 
   expect(screen.getByText("Mon 18 Jan · 01:30 (Tue)")).toBeOnTheScreen();
+});
+
+test("another night does not keep a default time that suited only tonight", async () => {
+  jest.setSystemTime(parseBakuTime("2027-01-17 01:00"));
+  const { press } = await renderWizard();
+  await press("Mon 18 Jan");
+
+  expect(screen.getByText("Mon 18 Jan · 23:00")).toBeOnTheScreen();
+});
+
+test("a night whose last start time passes offers the next nights", async () => {
+  jest.setSystemTime(parseBakuTime("2027-01-17 03:29"));
+  await renderWizard();
+  await advanceTime(75000);
+
+  expect(screen.getByText("Booking is over for Sat 16 Jan")).toBeOnTheScreen();
+  expect(getButton("Continue")).toBeDisabled();
 });
 
 test("a full night is marked and cannot be continued", async () => {

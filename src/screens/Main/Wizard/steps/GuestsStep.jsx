@@ -1,12 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { getMaxPartySize } from "@khazri/domain/bookingRules";
 import { MAX_NOTE_LENGTH } from "@khazri/domain/reservationSchemas";
-import Notice from "@components/Notice";
+import LargePartyNotice from "@components/reservation/LargePartyNotice";
 import PartySizePicker from "@components/reservation/PartySizePicker";
 import TextField from "@components/TextField";
 import useFormatters from "@hooks/useFormatters";
-import useResource from "@hooks/useResource";
-import { callPhone } from "@utils/externalLinks";
 import { partyEdited, tablePicked } from "../draftReducer";
 import CardPicker from "../parts/CardPicker";
 import ContinueBar from "../parts/ContinueBar";
@@ -21,7 +19,6 @@ const GuestsStep = () => {
   const wizard = useWizard();
   const { club, draft, dispatch, choice, isAdmin, nonMemberForm, openNextStep } = wizard;
   const { guests, partyKind } = draft;
-  const phone = useResource("venue").data?.phone;
   const tableLimit = getMaxPartySize(choice.table, club.settings);
   const clubLimit = Math.max(
     tableLimit,
@@ -59,13 +56,7 @@ const GuestsStep = () => {
         onChange={(count) => dispatch(partyEdited({ guests: count }))}
       />
       {isPartyTooLarge && <TableSuggestions onPick={switchTable} />}
-      {guests >= clubLimit && !isAdmin && Boolean(phone) && (
-        <Notice
-          message={t("wizard.guests.largeParty")}
-          actionLabel={t("common.callClub")}
-          onAction={() => callPhone(phone)}
-        />
-      )}
+      {guests >= clubLimit && !isAdmin && <LargePartyNotice />}
       <TextField
         label={t("wizard.guests.note")}
         placeholder={t("wizard.guests.notePlaceholder")}

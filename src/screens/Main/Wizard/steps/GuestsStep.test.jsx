@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
-import { buildManagerProfile, buildMemberCard } from "../../../../../tests/app/support/builders";
-import { rejectWithRefusal } from "../../../../../tests/app/support/mockFunctions";
-import { getButton, renderWizard } from "../../../../../tests/app/support/renderWizard";
+import { buildManagerProfile, buildMemberCard } from "@tests/app/support/builders";
+import { rejectWithRefusal } from "@tests/app/support/mockFunctions";
+import { getButton, renderWizard } from "@tests/app/support/renderWizard";
 
 const openGuestsStep = async (options) => {
   const view = await renderWizard(options);

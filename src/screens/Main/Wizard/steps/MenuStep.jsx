@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import spacing from "@assets/spacing";
 import MenuPicker from "@components/menu/MenuPicker";
 import MinimumSpendProgress from "@components/menu/MinimumSpendProgress";
+import useOrderSummary from "@components/menu/useOrderSummary";
 import useFormatters from "@hooks/useFormatters";
 import { quantityChanged } from "../draftReducer";
 import ContinueBar from "../parts/ContinueBar";
@@ -13,10 +14,9 @@ import { useWizard } from "../WizardContext";
 
 const MenuStep = () => {
   const { t } = useTranslation();
-  const { formatPrice, formatStartAt } = useFormatters();
+  const { formatStartAt } = useFormatters();
   const { club, draft, dispatch, choice, bill, openNextStep } = useWizard();
-  const itemCount = bill.orderLines.reduce((sum, line) => sum + line.qty, 0);
-  const orderSummary = `${t("menu.itemCount", { count: itemCount })} · ${formatPrice(bill.subtotal)}`;
+  const orderSummary = useOrderSummary(bill);
 
   const changeQuantity = useCallback(
     (menuItemId, qty) => dispatch(quantityChanged({ menuItemId, qty })),
@@ -30,7 +30,7 @@ const MenuStep = () => {
       isScrollable={false}
       footer={
         <ContinueBar
-          title={itemCount > 0 ? orderSummary : t("wizard.menu.emptyOrder")}
+          title={orderSummary}
           subtitle={formatStartAt(draft.startAt)}
           onContinue={openNextStep}
         />

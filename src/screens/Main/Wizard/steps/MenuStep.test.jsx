@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
-import { buildMenuItem } from "../../../../../tests/app/support/builders";
-import { getButton, renderWizard } from "../../../../../tests/app/support/renderWizard";
+import { buildMenuItem } from "@tests/app/support/builders";
+import { getButton, renderWizard } from "@tests/app/support/renderWizard";
 
 const orderTwoBottles = async () => {
   const view = await renderWizard();

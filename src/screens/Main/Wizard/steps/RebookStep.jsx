@@ -15,7 +15,7 @@ import { useWizard } from "../WizardContext";
 
 const RebookStep = () => {
   const { t } = useTranslation();
-  const { club, draft, dispatch, choice, now, submission } = useWizard();
+  const { club, source, draft, dispatch, choice, now, submission } = useWizard();
   const night = useNightChoice();
   // A request in flight takes the table itself, which is no reason for a warning.
   const { isLocked } = submission;
@@ -36,6 +36,7 @@ const RebookStep = () => {
     .filter(({ state }) => state === "full")
     .map(({ businessDate }) => [businessDate, takenMark]);
 
+  const wasAttended = source.status === "billCompleted";
   const footer = needsOtherTable ? (
     <BottomBar>
       <Button
@@ -48,7 +49,10 @@ const RebookStep = () => {
   );
 
   return (
-    <StepFrame title={t("wizard.rebook.title")} footer={footer}>
+    <StepFrame
+      title={wasAttended ? t("wizard.rebook.title") : t("wizard.date.title")}
+      footer={footer}
+    >
       <NightPicker
         dates={night.dates}
         marks={night.marks}

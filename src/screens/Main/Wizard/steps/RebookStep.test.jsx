@@ -6,13 +6,13 @@ import {
   buildReservation,
   buildTable,
   parseBakuTime,
-} from "../../../../../tests/app/support/builders";
+} from "@tests/app/support/builders";
 import {
   AVAILABILITY_KEY,
   getButton,
   getHeading,
   renderWizard,
-} from "../../../../../tests/app/support/renderWizard";
+} from "@tests/app/support/renderWizard";
 
 const SOURCE_KEY = getResourceKey("reservation", { reservationId: "reservation-1" });
 

@@ -1,16 +1,12 @@
 import { screen } from "@testing-library/react-native";
-import {
-  buildAvailability,
-  buildManagerProfile,
-  buildTable,
-} from "../../../../../tests/app/support/builders";
+import { buildAvailability, buildManagerProfile, buildTable } from "@tests/app/support/builders";
 import {
   AVAILABILITY_KEY,
   getButton,
   getHeading,
   renderWizard,
   WIZARD_TABLES,
-} from "../../../../../tests/app/support/renderWizard";
+} from "@tests/app/support/renderWizard";
 
 const openTableStep = async (options) => {
   const view = await renderWizard(options);
