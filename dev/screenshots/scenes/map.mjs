@@ -1,8 +1,8 @@
+import { pressButton } from "../../automation/adminNavigation.mjs";
+import { reserveTables } from "../../automation/reserveTables.mjs";
 import { getNightDate } from "../../seed/seedTimes.js";
 
 const getTable = (page, label) => page.getByRole("button", { name: new RegExp(`^${label},`) });
-
-const pressButton = (page, name) => page.getByRole("button", { name, exact: true }).click();
 
 const showHall = (page, hallIndex) =>
   page.getByRole("tablist", { name: /.+/ }).first().getByRole("tab").nth(hallIndex).click();
@@ -10,18 +10,6 @@ const showHall = (page, hallIndex) =>
 const openMap = async ({ page, t }) => {
   await page.getByRole("tab", { name: t("common.tabs.map") }).click();
   await page.getByRole("button", { name: t("floor.pickNight") }).waitFor();
-};
-
-const blockEveryTable = async ({ database, findDocuments }, businessDate) => {
-  const batch = database.batch();
-  for (const { id: tableId } of await findDocuments("tables")) {
-    batch.set(database.doc(`tableAvailability/${businessDate}_${tableId}`), {
-      businessDate,
-      tableId,
-      status: "reserved",
-    });
-  }
-  await batch.commit();
 };
 
 export default [
@@ -58,7 +46,7 @@ export default [
       const now = Date.now();
       await backend.openClubAllDay();
       await backend.updateSettings({ closedDates: [getNightDate(now, 1)] });
-      await blockEveryTable(backend, getNightDate(now, 0));
+      await reserveTables(backend, getNightDate(now, 0));
     },
     run: async (context) => {
       const { page, app, t, capture } = context;

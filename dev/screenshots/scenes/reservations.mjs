@@ -1,13 +1,10 @@
+import { closeSheet, pressButton } from "../../automation/adminNavigation.mjs";
 import { addReservation } from "../../seed/seedHelpers.js";
 import { RESERVATION_IDS } from "../../seed/seedIds.js";
 import { getNightTime } from "../../seed/seedTimes.js";
 
 const RECEIPT_ENTRANCE_MS = 1100;
 const UPCOMING_PATH = `reservations/${RESERVATION_IDS.leylaUpcoming}`;
-
-const getButton = (page, name) => page.getByRole("button", { name, exact: true });
-
-const pressButton = (page, name) => getButton(page, name).click();
 
 const openList = ({ page, t }) =>
   page.getByRole("tab", { name: t("common.tabs.reservations") }).click();
@@ -24,11 +21,6 @@ const openLink = async ({ app, page }, reservationId) => {
     return notifier.show({ id: "link", title: "Link", body: url, url });
   }, `khazri://reservations/${reservationId}`);
   await page.getByTestId("notification-banner").click();
-};
-
-const closeSheet = async ({ page, t }) => {
-  await pressButton(page, t("ui.close"));
-  await page.getByRole("dialog").waitFor({ state: "hidden" });
 };
 
 export default [
@@ -206,11 +198,15 @@ export default [
       await capture("reservation-admin-time");
       await closeSheet(context);
       await pressButton(page, t("reservation.actions.confirm"));
-      await getButton(page, t("reservation.actions.checkIn")).waitFor();
+      await page
+        .getByRole("button", { name: t("reservation.actions.checkIn"), exact: true })
+        .waitFor();
       await capture("reservation-admin-confirmed");
       await pressButton(page, t("ui.back"));
       await openLink(context, RESERVATION_IDS.tonightSeated);
-      await getButton(page, t("reservation.actions.editBill")).waitFor();
+      await page
+        .getByRole("button", { name: t("reservation.actions.editBill"), exact: true })
+        .waitFor();
       await capture("reservation-admin-seated");
     },
   },

@@ -1,8 +1,10 @@
+import { pressButton } from "../../automation/adminNavigation.mjs";
+import { reserveTables } from "../../automation/reserveTables.mjs";
 import { addReservation } from "../../seed/seedHelpers.js";
 import { getNightDate, getNightTime } from "../../seed/seedTimes.js";
 
 const createControls = ({ page, t }) => {
-  const press = (name) => page.getByRole("button", { name, exact: true }).click();
+  const press = (name) => pressButton(page, name);
   const pressMatching = (pattern) => page.getByRole("button", { name: pattern }).first().click();
   return {
     press,
@@ -17,15 +19,6 @@ const createControls = ({ page, t }) => {
     increase: (label) => press(t("ui.increase", { label })),
     waitForText: (text) => page.getByText(text).filter({ visible: true }).first().waitFor(),
   };
-};
-
-const reserveTables = async ({ database, findDocuments }, businessDate, freeCount) => {
-  const batch = database.batch();
-  for (const { id: tableId } of (await findDocuments("tables")).slice(freeCount)) {
-    const availability = { businessDate, tableId, status: "reserved" };
-    batch.set(database.doc(`tableAvailability/${businessDate}_${tableId}`), availability);
-  }
-  await batch.commit();
 };
 
 const takeTable = (backend, tableId, nightOffset) =>
@@ -93,7 +86,7 @@ export default [
     prepare: async (backend) => {
       const now = Date.now();
       await reserveTables(backend, getNightDate(now, 1), 4);
-      await reserveTables(backend, getNightDate(now, 2), 0);
+      await reserveTables(backend, getNightDate(now, 2));
       await backend.updateSettings({ closedDates: [getNightDate(now, 3)] });
     },
     run: async (context) => {
