@@ -8,7 +8,7 @@ import AppText from "../AppText";
 import Stepper from "../Stepper";
 import MenuItemTile from "./MenuItemTile";
 
-const MenuItemRow = ({ menuItem, unitPrice, qty, maxQty, isDisabled, onQuantityChange }) => {
+const MenuItemRow = ({ menuItem, unitPrice, qty, maxQty, onQuantityChange }) => {
   const { t } = useTranslation();
   const { formatPrice, translateField } = useFormatters();
   const name = translateField(menuItem, "name");
@@ -31,7 +31,6 @@ const MenuItemRow = ({ menuItem, unitPrice, qty, maxQty, isDisabled, onQuantityC
           label={name}
           value={qty}
           max={maxQty}
-          isDisabled={isDisabled}
           onChange={(nextQty) => onQuantityChange(menuItem.id, nextQty)}
         />
       )}

@@ -20,13 +20,7 @@ import MenuItemRow from "./MenuItemRow";
  * @param {object[]} [props.existingLines] Saved order lines. They keep their price and, once sold
  *   out, limit the quantity; see priceOrderLines.
  */
-const MenuPicker = ({
-  menuItems,
-  quantities,
-  onQuantityChange,
-  existingLines = [],
-  isDisabled = false,
-}) => {
+const MenuPicker = ({ menuItems, quantities, onQuantityChange, existingLines = [] }) => {
   const { t } = useTranslation();
   const categories = useMemo(() => groupByCategory(menuItems), [menuItems]);
   const [categoryName, setCategoryName] = useState(null);
@@ -55,7 +49,6 @@ const MenuPicker = ({
         unitPrice={existingLine?.unitPrice ?? item.price}
         qty={qty}
         maxQty={isOrderFull && qty === 0 ? 0 : maxQty}
-        isDisabled={isDisabled}
         onQuantityChange={onQuantityChange}
       />
     );

@@ -12,18 +12,8 @@ import ChipRow from "../ChipRow";
 import IconButton from "../IconButton";
 import NightCalendarSheet from "./NightCalendarSheet";
 
-/**
- * A row of nights with a calendar button. `minDate` and `maxDate` bound the calendar, and default
- * to the ends of `dates`; a date picked outside `dates` gets a chip while it is selected.
- */
-const NightChips = ({
-  dates,
-  marks,
-  selectedDate,
-  minDate = dates[0],
-  maxDate = dates[dates.length - 1],
-  onSelect,
-}) => {
+/** A row of nights with a calendar button. A `selectedDate` outside `dates` gets a chip too. */
+const NightChips = ({ dates, marks, selectedDate, onSelect }) => {
   const { t } = useTranslation();
   const { getNightParts } = useFormatters();
   const tonight = getBusinessDate(useNow());
@@ -60,8 +50,8 @@ const NightChips = ({
         isVisible={isCalendarVisible}
         marks={marks}
         selectedDate={selectedDate}
-        minDate={minDate}
-        maxDate={maxDate}
+        minDate={dates[0]}
+        maxDate={dates[dates.length - 1]}
         onSelect={onSelect}
         onClose={() => setIsCalendarVisible(false)}
       />

@@ -19,13 +19,13 @@ import ReceiptTotals from "./ReceiptTotals";
  * @param {React.ReactNode} [props.entrySection] Rendered between the party and the order.
  * @param {React.ReactNode} [props.footerSection] Rendered after the totals.
  */
-const Receipt = ({ reservation, entrySection, footerSection, style }) => {
+const Receipt = ({ reservation, entrySection, footerSection }) => {
   const { t } = useTranslation();
   const { formatStartAt, translateField } = useFormatters();
   const { data: venue } = useResource("venue");
 
   return (
-    <ReceiptPaper testID="receipt" style={style}>
+    <ReceiptPaper testID="receipt">
       <View>
         <Wordmark size={20} color="receiptText" align="center" />
         {venue && <ReceiptCaption>{translateField(venue, "address")}</ReceiptCaption>}

@@ -15,17 +15,11 @@ const SkeletonRows = ({ labelWidths }) => (
   </View>
 );
 
-const ReceiptSkeleton = ({ style }) => {
+const ReceiptSkeleton = () => {
   const { t } = useTranslation();
 
   return (
-    <ReceiptPaper
-      accessible
-      role="progressbar"
-      aria-label={t("ui.loading")}
-      color="surface"
-      style={style}
-    >
+    <ReceiptPaper accessible role="progressbar" aria-label={t("ui.loading")} color="surface">
       <View style={styles.header}>
         <Skeleton width={110} height={22} />
         <Skeleton width={170} height={10} />

@@ -16,7 +16,7 @@ const MAX_SEAT_ICON_COUNT = 20;
  * @param {number} props.tableLimit The largest party that the table takes.
  * @param {number} [props.max] The stepper's maximum. Guests above `tableLimit` show as a warning.
  */
-const PartySizePicker = ({ value, onChange, tableLimit, max = tableLimit, isDisabled, style }) => {
+const PartySizePicker = ({ value, onChange, tableLimit, max = tableLimit, isDisabled }) => {
   const { t } = useTranslation();
   const seatCount = Math.max(tableLimit, value);
 
@@ -34,7 +34,7 @@ const PartySizePicker = ({ value, onChange, tableLimit, max = tableLimit, isDisa
   };
 
   return (
-    <Surface style={[styles.picker, style]}>
+    <Surface style={styles.picker}>
       <Stepper
         label={t("reservation.party.label")}
         value={value}

@@ -7,6 +7,9 @@ import { useWizard } from "../WizardContext";
 
 const MONEY_CHANGE_KINDS = ["itemPrice", "minSpend"];
 
+const formatList = (lines) =>
+  lines.length === 1 ? lines[0] : lines.map((line) => `• ${line}`).join("\n");
+
 /** Lists what differs from the reservation that is being repeated. */
 const RebookingChanges = () => {
   const { t } = useTranslation();
@@ -36,7 +39,7 @@ const RebookingChanges = () => {
       tone="accent"
       isBoxed
       title={t("wizard.rebook.changesTitle")}
-      message={descriptions.join("\n")}
+      message={formatList(descriptions)}
     />
   );
 };

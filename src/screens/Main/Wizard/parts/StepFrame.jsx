@@ -72,7 +72,7 @@ export default StepFrame;
 
 const styles = StyleSheet.create({
   frame: { flex: 1, overflow: "hidden" },
-  content: { gap: spacing.md, paddingTop: spacing.lg },
+  content: { gap: spacing.md, paddingTop: spacing.sm },
   filled: { flex: 1 },
   titles: { gap: 2 },
   blocking: { pointerEvents: "none" },

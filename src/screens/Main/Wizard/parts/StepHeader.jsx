@@ -62,7 +62,12 @@ const StepHeader = () => {
 export default StepHeader;
 
 const styles = StyleSheet.create({
-  progress: { flexDirection: "row", gap: 5, marginHorizontal: spacing.gutter },
+  progress: {
+    flexDirection: "row",
+    gap: 5,
+    marginHorizontal: spacing.gutter,
+    marginBottom: spacing.sm,
+  },
   segment: { flex: 1, height: 3, borderRadius: radii.pill, backgroundColor: colors.surfaceRaised },
   reached: { backgroundColor: colors.accent },
 });

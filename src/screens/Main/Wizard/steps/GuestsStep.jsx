@@ -38,7 +38,7 @@ const GuestsStep = () => {
 
   return (
     <StepFrame
-      title={t("wizard.guests.title")}
+      title={isAdmin ? t("wizard.guests.adminTitle") : t("wizard.guests.title")}
       footer={
         <ContinueBar
           title={`${t("common.guestCount", { count: guests })} · ${choice.table.label}`}
