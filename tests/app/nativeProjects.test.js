@@ -23,6 +23,19 @@ test("Xcode copies every font into the app", () => {
   expect(findMatches(project, /\/\* (\S+\.ttf) in Resources \*\/,/g)).toEqual(fontFiles);
 });
 
+test("Xcode compiles every Swift file", () => {
+  const project = readText("ios/Khazri.xcodeproj/project.pbxproj");
+  const swiftFiles = readdirSync(resolvePath("ios/Khazri"))
+    .filter((fileName) => fileName.endsWith(".swift"))
+    .sort();
+
+  expect(findMatches(project, /\/\* (\S+\.swift) in Sources \*\/,/g)).toEqual(swiftFiles);
+});
+
+test("iOS declares its scene delegate", () => {
+  expect(infoPlist).toContain("<string>$(PRODUCT_MODULE_NAME).SceneDelegate</string>");
+});
+
 test.each(LANGUAGES)("iOS has every purpose string in %s", (language) => {
   const strings = readText(`ios/Khazri/${language}.lproj/InfoPlist.strings`);
 
@@ -33,7 +46,7 @@ test.each(LANGUAGES)("iOS has every purpose string in %s", (language) => {
 
 test.each([
   "android/app/src/main/java/az/khazri/app/MainActivity.kt",
-  "ios/Khazri/AppDelegate.swift",
+  "ios/Khazri/SceneDelegate.swift",
 ])("%s starts the registered component", (filePath) => {
   expect(readText(filePath)).toContain(`"${appName}"`);
 });
