@@ -6,7 +6,7 @@ export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 128;
 const MAX_LOGIN_LENGTH = 64;
 
-/** The size of the decoded JPEG. As base64 it stays well under Firestore's 1 MiB per document. */
+/** The size of the decoded photo. As base64 it stays well under Firestore's 1 MiB per document. */
 export const MAX_PHOTO_BYTES = 200 * 1024;
 
 /** Azerbaijani keyboards capitalise "i" as "İ", and a lower-case "I" is "ı". */

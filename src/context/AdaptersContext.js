@@ -8,8 +8,8 @@ import { createContext } from "react";
  * @property {{ trigger(kind: "selection" | "impact" | "success" | "warning" | "error"): void }} haptics
  * @property {{ maximize(): () => void }} brightness Returns the function that restores it.
  * @property {{ activate(): () => void }} keepAwake Returns the function that deactivates it.
- * @property {{ pickPhoto(): Promise<string | null> }} imagePicker Resolves with a resized JPEG in
- *   base64, or null if the user cancels. Rejects with `code` "permission" or "unavailable".
+ * @property {{ pickPhoto(): Promise<string | null> }} imagePicker Resolves with a resized JPEG or
+ *   PNG in base64, or null if the user cancels. Rejects with `code` "permission" or "unavailable".
  * @property {{ hide(): void }} launchScreen
  * @property {Notifier} notifier
  * @property {PushGateway} pushGateway

@@ -1,8 +1,6 @@
 import { launchImageLibrary } from "react-native-image-picker";
 
 const MAXIMUM_SIDE_PIXELS = 384;
-/** The JPEG signature FF D8 FF in base64. */
-const JPEG_BASE64_PREFIX = "/9j/";
 
 const PICKER_OPTIONS = {
   mediaType: "photo",
@@ -10,9 +8,10 @@ const PICKER_OPTIONS = {
   maxWidth: MAXIMUM_SIDE_PIXELS,
   maxHeight: MAXIMUM_SIDE_PIXELS,
   quality: 0.7,
-  // The library re-encodes HEIC as JPEG, but keeps PNG and GIF. Only Android can filter by type.
+  // The library re-encodes HEIC as JPEG and keeps PNG. Only Android can filter by type; the server
+  // refuses a GIF from iOS.
   assetRepresentationMode: "compatible",
-  restrictMimeTypes: ["image/jpeg", "image/heic", "image/heif"],
+  restrictMimeTypes: ["image/jpeg", "image/png", "image/heic", "image/heif"],
 };
 
 const createPickerError = (code, message) => Object.assign(new Error(message), { code });
@@ -29,8 +28,8 @@ const pickPhoto = async () => {
     );
   }
   const photoBase64 = assets?.[0]?.base64;
-  if (!photoBase64?.startsWith(JPEG_BASE64_PREFIX)) {
-    throw createPickerError("unavailable", "launchImageLibrary returned no JPEG data.");
+  if (!photoBase64) {
+    throw createPickerError("unavailable", "launchImageLibrary returned no image data.");
   }
   return photoBase64;
 };

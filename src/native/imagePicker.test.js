@@ -1,10 +1,13 @@
 import { launchImageLibrary } from "react-native-image-picker";
 import imagePicker from "./imagePicker";
 
-test("resolves with the picked JPEG", async () => {
-  launchImageLibrary.mockResolvedValue({ assets: [{ base64: "/9j/4AAQ" }] });
+test.each([
+  ["JPEG", "/9j/4AAQ"],
+  ["PNG", "iVBORw0KGgo"],
+])("resolves with the picked %s", async (_format, base64) => {
+  launchImageLibrary.mockResolvedValue({ assets: [{ base64 }] });
 
-  expect(await imagePicker.pickPhoto()).toBe("/9j/4AAQ");
+  expect(await imagePicker.pickPhoto()).toBe(base64);
 });
 
 test("resolves with null when the user cancels", async () => {
@@ -16,7 +19,6 @@ test("resolves with null when the user cancels", async () => {
 test.each([
   ["a denied permission", "permission", { errorCode: "permission" }],
   ["a missing picker", "unavailable", { errorCode: "others", errorMessage: "No activity" }],
-  ["a PNG", "unavailable", { assets: [{ base64: "iVBORw0KGgo" }] }],
   ["an image that failed to load", "unavailable", { assets: [] }],
 ])("rejects %s with the code %s", async (_cause, code, response) => {
   launchImageLibrary.mockResolvedValue(response);

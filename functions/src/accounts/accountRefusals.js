@@ -39,13 +39,13 @@ export const accountRefusals = defineRefusals({
       ru: "Новый пароль должен отличаться от текущего.",
     },
   }),
-  photoNotJpeg: () => ({
+  photoFormatUnsupported: () => ({
     status: "invalid-argument",
-    message: "photoBase64 does not start with the JPEG signature.",
+    message: "photoBase64 does not start with the JPEG or PNG signature.",
     detail: {
-      az: "Bu şəkil formatı dəstəklənmir. JPEG şəkil seçin.",
-      en: "This image format is not supported. Choose a JPEG photo.",
-      ru: "Этот формат не поддерживается. Выберите фото в JPEG.",
+      az: "Bu şəkil formatı dəstəklənmir. JPEG və ya PNG şəkil seçin.",
+      en: "This image format is not supported. Choose a JPEG or PNG photo.",
+      ru: "Этот формат не поддерживается. Выберите фото в JPEG или PNG.",
     },
   }),
   photoTooLarge: ({ byteCount }) => ({

@@ -5,7 +5,13 @@ import { accountRefusals } from "./accountRefusals.js";
 import { recordAttempt } from "./throttle.js";
 
 const MAX_UPLOAD_COUNT = 10;
-const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
+const PHOTO_FORMATS = [
+  { mediaType: "image/jpeg", signature: Buffer.from("ffd8ff", "hex") },
+  { mediaType: "image/png", signature: Buffer.from("89504e470d0a1a0a", "hex") },
+];
+
+const findPhotoFormat = (photo) =>
+  PHOTO_FORMATS.find(({ signature }) => photo.subarray(0, signature.length).equals(signature));
 
 export const setProfilePhoto = {
   access: "member",
@@ -16,12 +22,13 @@ export const setProfilePhoto = {
     if (photo.length > MAX_PHOTO_BYTES) {
       throw accountRefusals.photoTooLarge({ byteCount: photo.length });
     }
-    if (!photo.subarray(0, JPEG_SIGNATURE.length).equals(JPEG_SIGNATURE)) {
-      throw accountRefusals.photoNotJpeg();
+    const format = findPhotoFormat(photo);
+    if (!format) {
+      throw accountRefusals.photoFormatUnsupported();
     }
     await recordAttempt(context, [{ subject: `photo:${caller.id}`, limit: MAX_UPLOAD_COUNT }]);
     await getPhotoReference(database, caller.id).set({
-      photoUrl: `data:image/jpeg;base64,${photo.toString("base64")}`,
+      photoUrl: `data:${format.mediaType};base64,${photo.toString("base64")}`,
       updatedAt: new Date(now),
     });
   },
