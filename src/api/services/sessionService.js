@@ -18,7 +18,7 @@ export const fetchClaims = async ({ forcesRefresh = false } = {}) => {
   return {
     userId: user.uid,
     roleClaim: claims.role ?? "guest",
-    signedInAt: Number(claims.auth_time) * 1000,
+    signedInAt: Number(claims.verifiedAt ?? claims.auth_time) * 1000,
   };
 };
 

@@ -4,7 +4,7 @@ const initialState = {
   isSignedIn: false,
   userId: null,
   roleClaim: null,
-  /** The token's `auth_time`, in epoch milliseconds. */
+  /** When the server checked the password, in epoch milliseconds. */
   signedInAt: null,
   /** "signedOut", "revoked", or "lost" when Auth dropped the session for no stated reason. */
   endReason: null,

@@ -25,6 +25,7 @@ const MIN_CLOCK_OFFSET_MS = 5000;
 const monitorConnection = (store) => {
   const isOffline = () => selectIsOffline(store.getState());
   let timeoutId = null;
+  let lastNetworkType = null;
 
   const clearConnectionTimeout = () => {
     clearTimeout(timeoutId);
@@ -61,36 +62,45 @@ const monitorConnection = (store) => {
   };
 
   const reconnect = () => {
+    startConnectionTimeout();
+    restartNetwork();
+  };
+
+  const reconnectIfOffline = () => {
     if (isOffline()) {
-      startConnectionTimeout();
-      restartNetwork();
+      reconnect();
     }
   };
 
-  const handleNetworkChange = ({ isConnected }) => {
+  // A change of network or a stay in the background can break the stream with no error, and the
+  // SDK then takes up to a minute to notice. Both therefore reconnect even while online.
+  const handleNetworkChange = ({ isConnected, type }) => {
+    const hasTypeChanged = lastNetworkType !== null && type !== lastNetworkType;
+    lastNetworkType = type;
     if (isConnected === false) {
       store.dispatch(connectionLost());
-    } else {
+    } else if (hasTypeChanged || isOffline()) {
       reconnect();
     }
   };
 
   const handleAppState = (appState) => {
-    store.dispatch(foregroundChanged(appState !== "background"));
-    if (appState === "active") {
+    const isForeground = appState !== "background";
+    if (isForeground && !store.getState().connection.isForeground) {
       reconnect();
     }
+    store.dispatch(foregroundChanged(isForeground));
   };
 
   // By default NetInfo probes a third-party URL; Firestore itself is the probe here.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   startConnectionTimeout();
   const appStateSubscription = AppState.addEventListener("change", handleAppState);
-  const intervalId = setInterval(reconnect, RECONNECT_INTERVAL_MS);
+  const intervalId = setInterval(reconnectIfOffline, RECONNECT_INTERVAL_MS);
   const stopFunctions = [
     watchServerReachability(handleReachability),
     NetInfo.addEventListener(handleNetworkChange),
-    observeStore(store, (state) => state.connection.reconnectCount, reconnect),
+    observeStore(store, (state) => state.connection.reconnectCount, reconnectIfOffline),
     () => appStateSubscription.remove(),
     () => clearInterval(intervalId),
     clearConnectionTimeout,

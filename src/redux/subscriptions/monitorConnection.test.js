@@ -1,5 +1,6 @@
 import NetInfo from "@react-native-community/netinfo";
 import { configureStore } from "@reduxjs/toolkit";
+import { AppState } from "react-native";
 import {
   fetchServerTime,
   restartNetwork,
@@ -19,7 +20,9 @@ let store;
 
 const getConnection = () => store.getState().connection;
 const reportReachability = (isReachable) => watchServerReachability.mock.lastCall[0](isReachable);
-const reportNetwork = (isConnected) => NetInfo.addEventListener.mock.lastCall[0]({ isConnected });
+const reportNetwork = (isConnected, type = "wifi") =>
+  NetInfo.addEventListener.mock.lastCall[0]({ isConnected, type });
+const reportAppState = (appState) => AppState.addEventListener.mock.lastCall[1](appState);
 
 beforeEach(() => {
   jest.clearAllMocks();
@@ -57,6 +60,27 @@ test("reconnects when the phone's network returns", () => {
   reportNetwork(false);
   reportNetwork(true);
   expect(restartNetwork).toHaveBeenCalledTimes(1);
+});
+
+test("reconnects when the phone moves from Wi-Fi to mobile data", () => {
+  reportReachability(true);
+  reportNetwork(true, "wifi");
+  reportNetwork(true, "cellular");
+  expect(restartNetwork).toHaveBeenCalledTimes(1);
+});
+
+test("reconnects on return from the background", () => {
+  reportReachability(true);
+  reportAppState("background");
+  reportAppState("active");
+  expect(restartNetwork).toHaveBeenCalledTimes(1);
+});
+
+test("keeps the connection through a system prompt", () => {
+  reportReachability(true);
+  reportAppState("inactive");
+  reportAppState("active");
+  expect(restartNetwork).not.toHaveBeenCalled();
 });
 
 test("reconnects by itself while offline", () => {

@@ -1,6 +1,6 @@
 import { isSessionRevoked } from "@khazri/domain/roles";
 import { endAuthSession, fetchClaims, watchAuthUserId } from "@api/services/sessionService";
-import { selectProfile, selectSession } from "../selectors";
+import { selectIsOffline, selectProfile, selectSession } from "../selectors";
 import { claimsReceived, sessionLost, sessionRevoked, signedIn } from "../slices/sessionSlice";
 import observeStore from "./observeStore";
 
@@ -13,10 +13,14 @@ const selectIsRevoked = (state) => {
   return !profile || profile.disabled || (signedInAt && isSessionRevoked(profile, signedInAt));
 };
 
-const selectIsRoleClaimStale = (state) => {
+const selectIsAuthenticating = (state) => selectSession(state).isAuthenticating;
+
+/** False while offline, so that a failed refresh is repeated on the next connection. */
+const selectIsClaimRefreshDue = (state) => {
   const { roleClaim } = selectSession(state);
   const { isSynced, data: profile } = state.resources.profile ?? {};
-  return Boolean(isSynced && profile && roleClaim && profile.role !== roleClaim);
+  const isStale = Boolean(isSynced && profile && roleClaim && profile.role !== roleClaim);
+  return isStale && !selectIsOffline(state);
 };
 
 /** Keeps the session in step with Firebase Auth and the user's profile. */
@@ -50,16 +54,24 @@ const monitorSession = (store) => {
     refreshClaims();
   };
 
+  // A new listener reports the current user, which recovers any change that was ignored above.
+  let stopWatchingAuth = () => {};
+  const restartAuthListener = () => {
+    stopWatchingAuth();
+    stopWatchingAuth = watchAuthUserId(handleAuthUserId);
+  };
+
   const stopFunctions = [
-    watchAuthUserId(handleAuthUserId),
+    observeStore(store, selectIsAuthenticating, restartAuthListener),
+    () => stopWatchingAuth(),
     observeStore(store, selectIsRevoked, (isRevoked) => {
       if (isRevoked) {
         store.dispatch(sessionRevoked());
         endAuthSession();
       }
     }),
-    observeStore(store, selectIsRoleClaimStale, (isStale) => {
-      if (isStale) {
+    observeStore(store, selectIsClaimRefreshDue, (isRefreshDue) => {
+      if (isRefreshDue) {
         refreshClaims({ forcesRefresh: true });
       }
     }),

@@ -2,8 +2,9 @@ import { endAuthSession, fetchClaims, watchAuthUserId } from "@api/services/sess
 import { buildProfile, NOW } from "@tests/app/support/builders";
 import { createTestStore } from "@tests/app/support/createTestStore";
 import { selectIsAdmin } from "../selectors";
+import { connectionEstablished, connectionLost } from "../slices/connectionSlice";
 import { resourceReceived } from "../slices/resourcesSlice";
-import { authenticationStarted, signedOut } from "../slices/sessionSlice";
+import { authenticationFailed, authenticationStarted, signedOut } from "../slices/sessionSlice";
 import monitorSession from "./monitorSession";
 
 jest.mock("@api/services/sessionService");
@@ -24,6 +25,7 @@ const startMonitor = (storeOptions) => {
 
 beforeEach(() => {
   jest.clearAllMocks();
+  watchAuthUserId.mockReturnValue(() => {});
   fetchClaims.mockResolvedValue({ userId: "leyla", roleClaim: "guest", signedInAt: NOW });
 });
 
@@ -77,4 +79,27 @@ test("refreshes the token when the user becomes an admin", async () => {
   deliverProfile(buildProfile({ role: "admin" }));
   await jest.runAllTimersAsync();
   expect(selectIsAdmin(store.getState())).toBe(true);
+});
+
+test("repeats a failed token refresh on the next connection", async () => {
+  fetchClaims.mockResolvedValue({ userId: "leyla", roleClaim: "admin", signedInAt: NOW });
+  fetchClaims.mockRejectedValueOnce(new Error("Network request failed."));
+  const { store, deliverProfile } = startMonitor();
+  deliverProfile(buildProfile({ role: "admin" }));
+  store.dispatch(connectionLost());
+  store.dispatch(connectionEstablished());
+  await jest.runAllTimersAsync();
+  expect(selectIsAdmin(store.getState())).toBe(true);
+});
+
+test("marks the session as lost when Auth dropped it during a failed password change", async () => {
+  const { store, getSession, deliverAuthUserId } = startMonitor();
+  store.dispatch(authenticationStarted());
+  await deliverAuthUserId(null);
+  watchAuthUserId.mockImplementation((onChange) => {
+    onChange(null);
+    return () => {};
+  });
+  store.dispatch(authenticationFailed());
+  expect(getSession().endReason).toBe("lost");
 });

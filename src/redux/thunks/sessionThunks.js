@@ -1,5 +1,6 @@
 import * as accountService from "@api/services/accountService";
 import { createSession, endAuthSession, startAuthSession } from "@api/services/sessionService";
+import { selectUserId } from "../selectors";
 import { rememberMeChosen } from "../slices/deviceSlice";
 import {
   authenticationFailed,
@@ -9,9 +10,14 @@ import {
 } from "../slices/sessionSlice";
 
 const authenticate = (requestCustomToken) => async (dispatch, getState) => {
+  const initialUserId = selectUserId(getState());
   dispatch(authenticationStarted());
   try {
     const { customToken } = await requestCustomToken();
+    if (selectUserId(getState()) !== initialUserId) {
+      // The user signed out during a password change; its token must not sign them in again.
+      return;
+    }
     const { rememberMe } = getState().device;
     dispatch(signedIn(await startAuthSession({ customToken, rememberMe })));
   } catch (error) {
