@@ -8,14 +8,14 @@ import {
   getVisibleText,
   openApp,
   openClubAllDay,
+  readDeviceStorage,
   signIn,
+  waitUntil,
 } from "./support";
 import { listDisplayedTitles, setPermission } from "./support/notifications";
 
-// The seed has three waiting parties: Tural's, a walk-in and Sevinc's.
-
-const openQueue = async () => {
-  const app = await openApp();
+const openQueue = async (appOptions) => {
+  const app = await openApp(appOptions);
   await signIn(app.page, "leyla");
   await getTab(app.page, "Queue").click();
   return app;
@@ -30,7 +30,15 @@ const openQueueWhileWaiting = async () => {
 
 const getCallHeading = (page) => page.getByRole("heading", { name: "It’s your turn" });
 
-beforeEach(() => openClubAllDay());
+// Outside opening hours, the sweep can expire the seeded entries before the club is opened.
+beforeEach(async () => {
+  await openClubAllDay();
+  await database.recursiveDelete(database.collection("queueEntries"));
+  await database.recursiveDelete(database.collection("queues"));
+  for (const userId of ["tural", "sevinc", "ilqar"]) {
+    await addQueueEntry({ database }, { userId });
+  }
+});
 
 test("a guest joins at the back with their party size", async () => {
   const { page } = await openQueue();
@@ -42,6 +50,15 @@ test("a guest joins at the back with their party size", async () => {
   expect(await findDocuments("queueEntries", { userId: "leyla" })).toMatchObject([
     { state: "waiting", guestCount: 3 },
   ]);
+});
+
+test("the join button needs no scrolling on the smallest phone", async () => {
+  const { page } = await openQueue({ viewport: { width: 320, height: 568 } });
+
+  const button = await getButton(page, "Join the queue").boundingBox();
+
+  const tab = await getTab(page, "Queue").boundingBox();
+  expect(button.y + button.height).toBeLessThanOrEqual(tab.y);
 });
 
 test("the position advances when a party ahead leaves", async () => {
@@ -104,9 +121,7 @@ test("the position is hidden offline and is current again after reconnecting", a
 test("a declined permission prompt does not return after a relaunch", async () => {
   const { app, page } = await openQueueWhileWaiting();
   await getButton(page, "Not now").click();
-  await page.waitForFunction(() =>
-    JSON.stringify({ ...globalThis.localStorage }).match(/isPromptDismissed\W+true/),
-  );
+  await waitUntil(async () => /isPromptDismissed\W+true/.test(await readDeviceStorage(page)));
 
   await app.relaunch();
   await getTab(page, "Queue").click();

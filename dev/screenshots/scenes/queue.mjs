@@ -1,6 +1,5 @@
 import { getBusinessDate } from "@khazri/domain/businessDate";
-
-const getButton = (page, name) => page.getByRole("button", { name, exact: true });
+import { pressButton } from "../../automation/adminNavigation.mjs";
 
 const openQueue = (page, t) => page.getByRole("tab", { name: t("common.tabs.queue") }).click();
 
@@ -16,15 +15,15 @@ export default [
       await waitForHeading(page, t("queue.join.title"));
       await capture("queue-not-joined");
 
-      await getButton(page, t("queue.join.action")).click();
+      await pressButton(page, t("queue.join.action"));
       await page.getByText(t("queue.waiting.keepOpen")).waitFor();
       await capture("queue-waiting-permission-prompt");
-      await getButton(page, t("notifications.prompt.dismiss")).click();
+      await pressButton(page, t("notifications.prompt.dismiss"));
       await capture("queue-waiting");
 
-      await getButton(page, t("queue.leave.action")).click();
+      await pressButton(page, t("queue.leave.action"));
       await capture("queue-leave");
-      await getButton(page, t("queue.leave.cancel")).click();
+      await pressButton(page, t("queue.leave.cancel"));
 
       await app.goOffline();
       await capture("queue-waiting-offline");
@@ -34,7 +33,7 @@ export default [
       await callFunctionAs("manager", "callQueueEntry", { queueEntryId });
       await waitForHeading(page, t("queue.called.title"));
       await capture("queue-call-alert");
-      await getButton(page, t("queue.called.acknowledge")).click();
+      await pressButton(page, t("queue.called.acknowledge"));
       await capture("queue-called");
 
       await database.doc(`queueEntries/${queueEntryId}`).update({ state: "expired" });

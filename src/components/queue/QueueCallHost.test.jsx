@@ -1,7 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 import { BackHandler, Platform, Text } from "react-native";
-import { buildQueueEntry, NOW } from "../../../tests/app/support/builders";
-import { advanceTime, renderScreen } from "../../../tests/app/support/renderScreen";
+import { buildQueueEntry, NOW } from "@tests/app/support/builders";
+import { advanceTime, renderScreen } from "@tests/app/support/renderScreen";
 import QueueCallHost from "./QueueCallHost";
 
 const CoveredScreen = () => (

@@ -6,9 +6,11 @@ import { StyleSheet } from "react-native";
 import { formatClockTime, getBusinessDate } from "@khazri/domain/businessDate";
 import spacing, { radii } from "@assets/spacing";
 import useNow from "@hooks/useNow";
+import useResource from "@hooks/useResource";
 import routeNames from "@navigation/routeNames";
 import AppText from "../AppText";
 import Icon from "../Icon";
+import { isEntryCodeVisible } from "../reservation/statusAppearance";
 import Skeleton from "../Skeleton";
 import Surface from "../Surface";
 import formatWait from "./formatWait";
@@ -20,32 +22,42 @@ const ICON_COLORS = {
   unavailable: "textMuted",
   closed: "textMuted",
   notJoined: "accent",
+  hasTable: "textMuted",
   waiting: "accent",
   called: "success",
   admitted: "success",
   expired: "warning",
 };
 
+/** A guest who can enter with tonight's reservation is not invited to join. */
+const getRowPhase = (phase, reservations, tonight) => {
+  const hasTable = reservations.some(
+    ({ businessDate, status }) => businessDate === tonight && isEntryCodeVisible(status),
+  );
+  return phase === "notJoined" && hasTable ? "hasTable" : phase;
+};
+
 /** The user's state in tonight's queue. A press opens the Queue tab. */
-const QueueStatusRow = ({ style }) => {
+const QueueStatusRow = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const now = useNow();
   const { status, data: view } = useQueueView();
+  const { data: reservations = [] } = useResource("activeReservations");
   if (status === "loading") {
-    return <Skeleton height={ROW_HEIGHT} radius={radii.card} style={style} />;
+    return <Skeleton height={ROW_HEIGHT} radius={radii.card} />;
   }
 
-  const phase = status === "ready" ? view.phase : "unavailable";
-  const opensTonight =
-    phase === "closed" && getBusinessDate(view.nextOpensAt) === getBusinessDate(now);
+  const tonight = getBusinessDate(now);
+  const phase = status === "ready" ? getRowPhase(view.phase, reservations, tonight) : "unavailable";
+  const opensTonight = phase === "closed" && getBusinessDate(view.nextOpensAt) === tonight;
   const title = opensTonight
     ? t("queue.row.opensAt", { time: formatClockTime(view.nextOpensAt) })
     : t(`queue.row.${phase}`, { position: view?.position });
   const hasWait = phase === "waiting" || phase === "notJoined";
 
   return (
-    <Surface onPress={() => navigation.navigate(routeNames.queue)} style={[styles.row, style]}>
+    <Surface onPress={() => navigation.navigate(routeNames.queue)} style={styles.row}>
       <Icon icon={UsersRound} color={ICON_COLORS[phase]} />
       <AppText variant="bodyStrong" style={styles.title}>
         {title}

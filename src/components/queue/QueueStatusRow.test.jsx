@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
-import { buildQueueResources, WAITING_IDS_KEY } from "../../../tests/app/support/queueResources";
-import { renderScreen } from "../../../tests/app/support/renderScreen";
+import { buildReservation, parseBakuTime } from "@tests/app/support/builders";
+import { buildQueueResources, WAITING_IDS_KEY } from "@tests/app/support/queueResources";
+import { renderScreen } from "@tests/app/support/renderScreen";
 import QueueStatusRow from "./QueueStatusRow";
 
 test("shows a waiting guest's position and wait", async () => {
@@ -13,6 +14,18 @@ test("says when the queue opens tonight", async () => {
   await renderScreen(QueueStatusRow, { resources: { [WAITING_IDS_KEY]: [] } });
 
   expect(screen.getByRole("button")).toHaveTextContent("The queue opens at 21:00");
+});
+
+test.each([
+  ["2027-01-16 23:00", "With your table, you skip the queue"],
+  ["2027-01-17 23:00", "No table? Join the queue"],
+])("with a reservation for %s, says: %s", async (startText, expectedText) => {
+  const activeReservations = [buildReservation({ startAt: parseBakuTime(startText) })];
+  await renderScreen(QueueStatusRow, {
+    resources: { ...buildQueueResources(null), activeReservations },
+  });
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 test("shows no position offline", async () => {

@@ -1,4 +1,4 @@
-import { buildQueueEntry, buildSettings, parseBakuTime } from "../../../tests/app/support/builders";
+import { buildQueueEntry, buildSettings, parseBakuTime } from "@tests/app/support/builders";
 import { getQueueView } from "./queueView";
 
 const getViewAt = (bakuTime, options) =>

@@ -59,4 +59,7 @@ export const renderScreen = async (
   };
 };
 
+/** A sheet finishes opening or closing within this time. */
+export const SHEET_ANIMATION_MS = 1000;
+
 export const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));

@@ -5,20 +5,15 @@ import Button from "@components/Button";
 import StateMessage from "@components/StateMessage";
 import routeNames from "@navigation/routeNames";
 import JoinButton from "./JoinButton";
+import QueueLayout from "./QueueLayout";
 
 const AdmittedState = ({ view: { queueEntry, maxGuestCount } }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { reservationId, guestCount } = queueEntry;
 
-  return (
+  const actions = (
     <>
-      <StateMessage
-        icon={Check}
-        tone="success"
-        title={t("queue.admitted.title")}
-        message={t("queue.admitted.message")}
-      />
       {Boolean(reservationId) && (
         <Button
           label={t("queue.admitted.openReservation")}
@@ -32,6 +27,17 @@ const AdmittedState = ({ view: { queueEntry, maxGuestCount } }) => {
         maxGuestCount={maxGuestCount}
       />
     </>
+  );
+
+  return (
+    <QueueLayout glow="success" actions={actions}>
+      <StateMessage
+        icon={Check}
+        tone="success"
+        title={t("queue.admitted.title")}
+        message={t("queue.admitted.message")}
+      />
+    </QueueLayout>
   );
 };
 

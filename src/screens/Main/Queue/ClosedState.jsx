@@ -9,7 +9,8 @@ import QueueRing from "@components/queue/QueueRing";
 import useConnection from "@hooks/useConnection";
 import useFormatters from "@hooks/useFormatters";
 import routeNames from "@navigation/routeNames";
-import Centered from "./Centered";
+import CenteredSection from "./CenteredSection";
+import QueueLayout from "./QueueLayout";
 
 const ClosedState = ({ view: { nextOpensAt } }) => {
   const { t } = useTranslation();
@@ -17,9 +18,17 @@ const ClosedState = ({ view: { nextOpensAt } }) => {
   const { isOffline } = useConnection();
   const { weekday, day, month } = useFormatters().getTimeParts(nextOpensAt);
 
+  const reserveButton = (
+    <Button
+      label={t("queue.reserve")}
+      isDisabled={isOffline}
+      onPress={() => navigation.navigate(routeNames.wizard)}
+    />
+  );
+
   return (
-    <>
-      <Centered>
+    <QueueLayout actions={reserveButton}>
+      <CenteredSection>
         <QueueRing progress={0}>
           <AppText variant="overline" color="textMuted">
             {t("queue.closed.opens")}
@@ -37,13 +46,8 @@ const ClosedState = ({ view: { nextOpensAt } }) => {
             {t("queue.closed.message")}
           </AppText>
         </View>
-      </Centered>
-      <Button
-        label={t("queue.reserve")}
-        isDisabled={isOffline}
-        onPress={() => navigation.navigate(routeNames.wizard)}
-      />
-    </>
+      </CenteredSection>
+    </QueueLayout>
   );
 };
 

@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import spacing from "@assets/spacing";
@@ -6,22 +5,30 @@ import AppText from "@components/AppText";
 import Stepper from "@components/Stepper";
 import Surface from "@components/Surface";
 import WindLines from "@components/WindLines";
-import Centered from "./Centered";
+import useIsShortWindow from "@hooks/useIsShortWindow";
+import CenteredSection from "./CenteredSection";
 import JoinButton from "./JoinButton";
+import QueueLayout from "./QueueLayout";
 import QueueLine from "./QueueLine";
 import QueueTiles from "./QueueTiles";
 
-const DEFAULT_GUEST_COUNT = 2;
-
-const JoinForm = ({ view: { position, waitMinutes, maxGuestCount } }) => {
+const JoinForm = ({ view: { position, waitMinutes, maxGuestCount }, guestCount, onChange }) => {
   const { t } = useTranslation();
-  const [guestCount, setGuestCount] = useState(Math.min(DEFAULT_GUEST_COUNT, maxGuestCount));
+  const isShortWindow = useIsShortWindow();
   const waitingCount = position - 1;
 
+  const joinButton = (
+    <JoinButton
+      label={t("queue.join.action")}
+      guestCount={guestCount}
+      maxGuestCount={maxGuestCount}
+    />
+  );
+
   return (
-    <>
-      <Centered>
-        <QueueLine waitingCount={waitingCount} />
+    <QueueLayout isLive actions={joinButton}>
+      <CenteredSection>
+        {!isShortWindow && <QueueLine waitingCount={waitingCount} />}
         <View style={styles.introduction}>
           <AppText role="heading" variant="title" align="center">
             {t("queue.join.title")}
@@ -30,7 +37,7 @@ const JoinForm = ({ view: { position, waitMinutes, maxGuestCount } }) => {
             {t("queue.join.message")}
           </AppText>
         </View>
-      </Centered>
+      </CenteredSection>
       <QueueTiles
         waitMinutes={waitMinutes}
         countText={
@@ -45,18 +52,13 @@ const JoinForm = ({ view: { position, waitMinutes, maxGuestCount } }) => {
         </AppText>
         <Stepper
           label={t("queue.join.guests")}
-          value={guestCount}
+          value={Math.min(guestCount, maxGuestCount)}
           min={1}
           max={maxGuestCount}
-          onChange={setGuestCount}
+          onChange={onChange}
         />
       </Surface>
-      <JoinButton
-        label={t("queue.join.action")}
-        guestCount={guestCount}
-        maxGuestCount={maxGuestCount}
-      />
-    </>
+    </QueueLayout>
   );
 };
 
@@ -64,5 +66,5 @@ export default JoinForm;
 
 const styles = StyleSheet.create({
   introduction: { gap: spacing.xs, paddingHorizontal: spacing.md },
-  party: { gap: spacing.lg, paddingVertical: spacing.xl, overflow: "hidden" },
+  party: { gap: spacing.sm, overflow: "hidden" },
 });

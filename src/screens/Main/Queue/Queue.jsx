@@ -1,76 +1,77 @@
 import { useIsFocused } from "@react-navigation/native";
-import Radio from "lucide-react-native/icons/radio";
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import { ACTIVE_QUEUE_STATES } from "@khazri/domain/queueRules";
-import spacing from "@assets/spacing";
-import OfflineTag from "@components/OfflineTag";
 import useQueueView from "@components/queue/useQueueView";
-import ResourceView from "@components/ResourceView";
-import Screen from "@components/Screen";
-import TabHeader from "@components/TabHeader";
-import Tag from "@components/Tag";
+import UnavailableState from "@components/UnavailableState";
 import useAdapters from "@hooks/useAdapters";
-import useConnection from "@hooks/useConnection";
 import AdmittedState from "./AdmittedState";
 import CalledState from "./CalledState";
 import ClosedState from "./ClosedState";
 import ExpiredState from "./ExpiredState";
 import JoinForm from "./JoinForm";
+import LeaveQueueSheet from "./LeaveQueueSheet";
 import OfflineWaitingState from "./OfflineWaitingState";
+import QueueLayout from "./QueueLayout";
 import QueueSkeleton from "./QueueSkeleton";
 import WaitingState from "./WaitingState";
 
-const PHASES = {
-  closed: { Content: ClosedState, glow: "glow" },
-  notJoined: { Content: JoinForm, glow: "glow", isLive: true },
-  waiting: { Content: WaitingState, glow: "glow", isLive: true },
-  called: { Content: CalledState, glow: "success", isLive: true },
-  admitted: { Content: AdmittedState, glow: "success" },
-  expired: { Content: ExpiredState, glow: "warning" },
-};
+const DEFAULT_GUEST_COUNT = 2;
 
 const Queue = () => {
   const { t } = useTranslation();
   const { keepAwake } = useAdapters();
-  const { isOffline } = useConnection();
   const isFocused = useIsFocused();
-  const queueView = useQueueView();
-  const phase = queueView.data?.phase;
-  const { Content, glow = "glow", isLive = false } = PHASES[phase] ?? {};
+  const { status, data: view } = useQueueView();
+  const phase = view?.phase;
+  // Held here, so that it outlasts the form while the connection is lost.
+  const [guestCount, setGuestCount] = useState(DEFAULT_GUEST_COUNT);
+
+  // A change of phase closes the sheet, which would otherwise cover the alert of a call.
+  const [leaveSheetPhase, setLeaveSheetPhase] = useState(null);
+  if (leaveSheetPhase !== null && leaveSheetPhase !== phase) {
+    setLeaveSheetPhase(null);
+  }
+  const openLeaveSheet = () => setLeaveSheetPhase(phase);
 
   // A call cannot reach a phone that has locked and suspended the app.
   const keepsDisplayOn = isFocused && ACTIVE_QUEUE_STATES.includes(phase);
   useEffect(() => (keepsDisplayOn ? keepAwake.activate() : undefined), [keepAwake, keepsDisplayOn]);
 
-  const liveTag = isLive && <Tag tone="success" icon={Radio} label={t("queue.live")} />;
+  const renderContent = () => {
+    if (status === "loading") {
+      return <QueueSkeleton />;
+    }
+    if (status === "offline" && phase === "waiting") {
+      return <OfflineWaitingState />;
+    }
+    if (status !== "ready") {
+      const message = status === "offline" ? t("queue.offlineMessage") : undefined;
+      return (
+        <QueueLayout>
+          <UnavailableState status={status} message={message} />
+        </QueueLayout>
+      );
+    }
+    return {
+      closed: <ClosedState view={view} />,
+      notJoined: <JoinForm view={view} guestCount={guestCount} onChange={setGuestCount} />,
+      waiting: <WaitingState view={view} onLeave={openLeaveSheet} />,
+      called: <CalledState view={view} onLeave={openLeaveSheet} />,
+      admitted: <AdmittedState view={view} />,
+      expired: <ExpiredState view={view} />,
+    }[phase];
+  };
 
   return (
-    <Screen
-      // Each phase starts at the top, wherever the last one was scrolled to.
-      key={phase}
-      glow={glow}
-      header={<TabHeader title={t("queue.title")} right={isOffline ? <OfflineTag /> : liveTag} />}
-      contentStyle={styles.content}
-    >
-      {isOffline && phase === "waiting" ? (
-        <OfflineWaitingState />
-      ) : (
-        <ResourceView
-          resources={[queueView]}
-          skeleton={<QueueSkeleton />}
-          offlineMessage={t("queue.offlineMessage")}
-        >
-          {(view) => <Content view={view} />}
-        </ResourceView>
-      )}
-    </Screen>
+    <>
+      {renderContent()}
+      <LeaveQueueSheet
+        isVisible={leaveSheetPhase !== null}
+        onClose={() => setLeaveSheetPhase(null)}
+      />
+    </>
   );
 };
 
 export default Queue;
-
-const styles = StyleSheet.create({
-  content: { gap: spacing.lg },
-});

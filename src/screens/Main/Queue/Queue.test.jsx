@@ -1,17 +1,18 @@
 import { act, screen } from "@testing-library/react-native";
-import { buildQueueEntry, NOW } from "../../../../tests/app/support/builders";
+import { buildQueueEntry, buildSettings, NOW } from "@tests/app/support/builders";
 import {
   mockFunctions,
   rejectAsUnreachable,
   rejectWithRefusal,
-} from "../../../../tests/app/support/mockFunctions";
-import { buildQueueResources, WAITING_IDS_KEY } from "../../../../tests/app/support/queueResources";
+} from "@tests/app/support/mockFunctions";
+import { buildQueueResources, WAITING_IDS_KEY } from "@tests/app/support/queueResources";
 import {
   advanceTime,
   FAILED,
   LOADING,
   renderScreen,
-} from "../../../../tests/app/support/renderScreen";
+  SHEET_ANIMATION_MS,
+} from "@tests/app/support/renderScreen";
 import Queue from "./Queue";
 
 const renderQueue = (queueEntry, options) =>
@@ -73,6 +74,16 @@ describe("before joining", () => {
     expect(joinQueue).toHaveBeenCalledWith(expect.objectContaining({ guestCount: 3 }));
   });
 
+  test("keeps the party size while the queue is unavailable", async () => {
+    const { user, deliverResource } = await renderQueue(null);
+    await user.press(getButton("Increase: Guests"));
+
+    await deliverResource("reservationSettings", buildSettings());
+    await deliverResource("reservationSettings", buildQueueResources().reservationSettings);
+
+    expect(screen.getByText("3")).toBeOnTheScreen();
+  });
+
   test("shows the server's refusal", async () => {
     mockFunctions({ joinQueue: () => rejectWithRefusal("queueFull", "The queue is full.") });
     const { user } = await renderQueue(null);
@@ -125,6 +136,17 @@ describe("while waiting", () => {
     await user.press(getButton("Yes, leave"));
 
     expect(leaveQueue).toHaveBeenCalledTimes(1);
+  });
+
+  test("a call closes the question about leaving", async () => {
+    const { user, deliverResource } = await renderQueue();
+    await user.press(getButton("Leave the queue"));
+    await advanceTime(SHEET_ANIMATION_MS);
+
+    await deliverResource("latestQueueEntry", buildQueueEntry({ state: "called", calledAt: NOW }));
+    await advanceTime(SHEET_ANIMATION_MS);
+
+    expect(screen.queryByText("Leave the queue?")).toBeNull();
   });
 
   test("says when leaving failed", async () => {

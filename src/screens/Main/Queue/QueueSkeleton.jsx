@@ -3,7 +3,8 @@ import { StyleSheet, View } from "react-native";
 import spacing, { radii, sizes } from "@assets/spacing";
 import { RING_DIAMETER } from "@components/queue/QueueRing";
 import Skeleton from "@components/Skeleton";
-import Centered from "./Centered";
+import CenteredSection from "./CenteredSection";
+import QueueLayout from "./QueueLayout";
 
 const TILE_HEIGHT = 108;
 
@@ -11,21 +12,23 @@ const QueueSkeleton = () => {
   const { t } = useTranslation();
 
   return (
-    <View accessible role="progressbar" aria-label={t("ui.loading")} style={styles.skeleton}>
-      <Centered>
-        <Skeleton
-          width={RING_DIAMETER}
-          height={RING_DIAMETER}
-          radius={radii.pill}
-          style={styles.ring}
-        />
-      </Centered>
-      <View style={styles.tiles}>
-        <Skeleton width="48%" height={TILE_HEIGHT} radius={radii.card} />
-        <Skeleton width="48%" height={TILE_HEIGHT} radius={radii.card} />
+    <QueueLayout>
+      <View accessible role="progressbar" aria-label={t("ui.loading")} style={styles.skeleton}>
+        <CenteredSection>
+          <Skeleton
+            width={RING_DIAMETER}
+            height={RING_DIAMETER}
+            radius={radii.pill}
+            style={styles.ring}
+          />
+        </CenteredSection>
+        <View style={styles.tiles}>
+          <Skeleton width="48%" height={TILE_HEIGHT} radius={radii.card} />
+          <Skeleton width="48%" height={TILE_HEIGHT} radius={radii.card} />
+        </View>
+        <Skeleton height={sizes.control} radius={radii.pill} />
       </View>
-      <Skeleton height={sizes.control} radius={radii.pill} />
-    </View>
+    </QueueLayout>
   );
 };
 

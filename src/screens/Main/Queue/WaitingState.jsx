@@ -1,22 +1,23 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import AppText from "@components/AppText";
+import Button from "@components/Button";
 import NotificationPrompt from "@components/notification/NotificationPrompt";
 import QueueRing from "@components/queue/QueueRing";
-import Centered from "./Centered";
-import LeaveButton from "./LeaveButton";
+import CenteredSection from "./CenteredSection";
+import QueueLayout from "./QueueLayout";
 import QueueTiles from "./QueueTiles";
 
 /** The ring is half full at this position, and fills as the position falls. */
 const HALF_RING_POSITION = 8;
 const MAX_LARGE_POSITION = 99;
 
-const WaitingState = ({ view: { position, waitMinutes, queueEntry } }) => {
+const WaitingState = ({ view: { position, waitMinutes, queueEntry }, onLeave }) => {
   const { t } = useTranslation();
 
   return (
-    <>
-      <Centered>
+    <QueueLayout isLive>
+      <CenteredSection>
         <QueueRing
           progress={HALF_RING_POSITION / (HALF_RING_POSITION + position)}
           aria-live="polite"
@@ -37,18 +38,18 @@ const WaitingState = ({ view: { position, waitMinutes, queueEntry } }) => {
               : t("queue.waiting.ahead", { count: position - 1 })}
           </AppText>
         </QueueRing>
-      </Centered>
+        <AppText variant="small" color="textMuted" align="center">
+          {t("queue.waiting.keepOpen")}
+        </AppText>
+      </CenteredSection>
       <QueueTiles
         waitMinutes={waitMinutes}
         countText={t("common.guestCount", { count: queueEntry.guestCount })}
         countLabel={t("queue.yourParty")}
       />
-      <AppText variant="small" color="textMuted" align="center">
-        {t("queue.waiting.keepOpen")}
-      </AppText>
       <NotificationPrompt subject="queue" />
-      <LeaveButton />
-    </>
+      <Button label={t("queue.leave.action")} variant="secondary" onPress={onLeave} />
+    </QueueLayout>
   );
 };
 

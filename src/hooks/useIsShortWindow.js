@@ -1,0 +1,8 @@
+import { useWindowDimensions } from "react-native";
+
+const MIN_TALL_WINDOW_HEIGHT = 740;
+
+/** True on a phone that has no room for a screen's illustration above its controls. */
+const useIsShortWindow = () => useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT;
+
+export default useIsShortWindow;
