@@ -7,6 +7,7 @@ import {
   TEST_PASSWORD,
   waitUntil,
 } from "./support";
+import { setPermission } from "./support/notifications";
 
 const openProfile = async (username) => {
   const app = await openApp();
@@ -24,10 +25,16 @@ test("the chosen language outlasts a relaunch", async () => {
 });
 
 test("the notification toggle is stored on the account", async () => {
-  const { page } = await openProfile("leyla");
-  await page.getByRole("switch", { name: "Notifications" }).click();
+  const app = await openApp();
+  await setPermission(app, "granted");
+  await signIn(app.page, "leyla");
+  await getTab(app.page, "Profile").click();
+  const toggle = app.page.getByRole("switch", { name: "Notifications" });
+
+  await toggle.click();
+
   await waitUntil(async () => (await readDocument("users/leyla")).notificationsEnabled === false);
-  await expect(page.getByRole("switch", { name: "Notifications" })).not.toBeChecked();
+  await expect(toggle).not.toBeChecked();
 });
 
 test("a chosen photo replaces the initials", async () => {

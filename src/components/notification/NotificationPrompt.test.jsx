@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { createFakeAdapters } from "../../../dev/fakes/createFakeAdapters";
-import { buildProfile } from "../../../tests/app/support/builders";
-import { renderScreen } from "../../../tests/app/support/renderScreen";
+import { buildProfile } from "@tests/app/support/builders";
+import { renderScreen } from "@tests/app/support/renderScreen";
 import NotificationPrompt from "./NotificationPrompt";
 
 const Prompt = () => <NotificationPrompt subject="queue" />;

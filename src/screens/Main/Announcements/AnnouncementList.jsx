@@ -9,10 +9,10 @@ import spacing from "@assets/spacing";
 import AnnouncementCard from "@components/announcement/AnnouncementCard";
 import { isUnread } from "@components/announcement/readState";
 import NextPageFooter from "@components/NextPageFooter";
+import PermissionDeniedNotice from "@components/notification/PermissionDeniedNotice";
 import StateMessage from "@components/StateMessage";
 import routeNames from "@navigation/routeNames";
 import AnnouncementRow from "./AnnouncementRow";
-import PermissionHint from "./PermissionHint";
 import useReadTimeAtOpening from "./useReadTimeAtOpening";
 
 const getItemType = (_announcement, index) => (index === 0 ? "card" : "row");
@@ -47,7 +47,7 @@ const AnnouncementList = ({ announcements, nextPageStatus, onEndReached }) => {
   if (announcements.length === 0) {
     return (
       <ScrollView contentContainerStyle={styles.empty}>
-        <PermissionHint />
+        <PermissionDeniedNotice />
         <StateMessage
           icon={Megaphone}
           title={t("announcements.emptyTitle")}
@@ -62,7 +62,7 @@ const AnnouncementList = ({ announcements, nextPageStatus, onEndReached }) => {
       keyExtractor={({ id }) => id}
       getItemType={getItemType}
       renderItem={renderAnnouncement}
-      ListHeaderComponent={PermissionHint}
+      ListHeaderComponent={PermissionDeniedNotice}
       ListFooterComponent={<NextPageFooter status={nextPageStatus} />}
       // A new announcement must appear at the top, not above the visible area.
       maintainVisibleContentPosition={{ disabled: true }}

@@ -2,8 +2,8 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { savePreferences } from "@api/services/accountService";
 import { getResourceKey } from "@redux/resourceKey";
 import { createFakeAdapters } from "../../../../dev/fakes/createFakeAdapters";
-import { buildAnnouncement, buildProfile } from "../../../../tests/app/support/builders";
-import { FAILED, LOADING, renderScreen } from "../../../../tests/app/support/renderScreen";
+import { buildAnnouncement, buildProfile } from "@tests/app/support/builders";
+import { FAILED, LOADING, renderScreen } from "@tests/app/support/renderScreen";
 import Announcements from "./Announcements";
 
 jest.mock("@api/services/accountService");

@@ -11,7 +11,10 @@ const ChangePassword = () => {
 
   const handleChanged = () => {
     presentToast({ message: t("auth.passwordChanged") });
-    navigation.goBack();
+    // The member can go back while the request is pending.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
   };
 
   return (

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { mockFunctions, rejectWithRefusal } from "@tests/app/support/mockFunctions";
 import { renderScreen } from "@tests/app/support/renderScreen";
 import ChangePassword from "./ChangePassword";
@@ -52,4 +52,20 @@ test("locks the button while the request is pending", async () => {
 test("disables saving while offline", async () => {
   await renderScreen(ChangePassword, { isOffline: true });
   expect(getSaveButton()).toBeDisabled();
+});
+
+test("a late response closes no other screen", async () => {
+  let resolveRequest;
+  const response = new Promise((resolve) => {
+    resolveRequest = resolve;
+  });
+  mockFunctions({ changePassword: () => response });
+  const { user, navigation, getCurrentRoute } = await renderScreen(ChangePassword);
+  await submitPasswords(user, "new-password");
+  await user.press(screen.getByRole("button", { name: "Back" }));
+  await act(async () => navigation.navigate("Venue"));
+
+  await act(async () => resolveRequest({ customToken: "token" }));
+
+  expect(getCurrentRoute().name).toBe("Venue");
 });

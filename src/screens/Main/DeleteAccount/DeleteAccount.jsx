@@ -1,5 +1,4 @@
 import Lock from "lucide-react-native/icons/lock";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useDispatch } from "react-redux";
@@ -17,6 +16,7 @@ import ResourceView from "@components/ResourceView";
 import Screen from "@components/Screen";
 import ScreenHeader from "@components/ScreenHeader";
 import useConnection from "@hooks/useConnection";
+import useDeferredSheetAction from "@hooks/useDeferredSheetAction";
 import useResource from "@hooks/useResource";
 import useSchemaForm from "@hooks/useSchemaForm";
 import useServerAction from "@hooks/useServerAction";
@@ -33,12 +33,11 @@ const DeleteAccount = () => {
   const resources = [useResource("memberCards"), useResource("activeReservations")];
   const form = useSchemaForm(formSchema, { password: "" });
   const deleteAction = useServerAction((request) => dispatch(deleteAccount(request)));
-  const [isAsking, setIsAsking] = useState(false);
+  const confirmationSheet = useDeferredSheetAction();
 
-  const askToDelete = form.handleSubmit(() => setIsAsking(true));
+  const requestConfirmation = form.handleSubmit(confirmationSheet.open);
 
-  const confirmDeletion = async () => {
-    setIsAsking(false);
+  const submitDeletion = async () => {
     const { isSuccess } = await deleteAction.run(form.getValues());
     if (isSuccess) {
       presentToast({ message: t("profile.accountDeleted") });
@@ -57,7 +56,7 @@ const DeleteAccount = () => {
             label={t("profile.deleteMyAccount")}
             isDisabled={isOffline || resources.some(({ status }) => status !== "ready")}
             isBusy={deleteAction.isPending}
-            onPress={askToDelete}
+            onPress={requestConfirmation}
           />
         </BottomBar>
       }
@@ -81,13 +80,12 @@ const DeleteAccount = () => {
         onChange={deleteAction.clearError}
       />
       <ConfirmSheet
-        isVisible={isAsking}
+        {...confirmationSheet.sheetProps}
         isDestructive
         title={t("profile.confirmDeleteTitle")}
         message={t("profile.confirmDeleteMessage")}
         confirmLabel={t("profile.confirmDelete")}
-        onConfirm={confirmDeletion}
-        onClose={() => setIsAsking(false)}
+        onConfirm={() => confirmationSheet.closeAndRun(submitDeletion)}
       />
     </Screen>
   );

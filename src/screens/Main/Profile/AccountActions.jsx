@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import KeyRound from "lucide-react-native/icons/key-round";
 import LogOut from "lucide-react-native/icons/log-out";
 import UserRoundX from "lucide-react-native/icons/user-round-x";
-import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
@@ -12,6 +11,7 @@ import Divider from "@components/Divider";
 import ListRow from "@components/ListRow";
 import SectionHeader from "@components/SectionHeader";
 import Surface from "@components/Surface";
+import useDeferredSheetAction from "@hooks/useDeferredSheetAction";
 import routeNames from "@navigation/routeNames";
 import { selectProfile } from "@redux/selectors";
 import { signOut } from "@redux/thunks/sessionThunks";
@@ -21,14 +21,7 @@ const AccountActions = () => {
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const profile = useSelector(selectProfile);
-  const [isAsking, setIsAsking] = useState(false);
-  // Signing out unmounts this screen, which must not happen under an open modal.
-  const isSignOutConfirmed = useRef(false);
-
-  const confirmSignOut = () => {
-    isSignOutConfirmed.current = true;
-    setIsAsking(false);
-  };
+  const signOutSheet = useDeferredSheetAction();
 
   return (
     <View>
@@ -44,7 +37,7 @@ const AccountActions = () => {
           icon={LogOut}
           title={t("profile.logOut")}
           hasChevron={false}
-          onPress={() => setIsAsking(true)}
+          onPress={signOutSheet.open}
         />
         {profile && !isRootUser(profile) && (
           <>
@@ -59,13 +52,11 @@ const AccountActions = () => {
         )}
       </Surface>
       <ConfirmSheet
-        isVisible={isAsking}
+        {...signOutSheet.sheetProps}
         title={t("profile.logOutTitle")}
         message={t("profile.logOutMessage")}
         confirmLabel={t("profile.confirmLogOut")}
-        onConfirm={confirmSignOut}
-        onClose={() => setIsAsking(false)}
-        onHidden={() => isSignOutConfirmed.current && dispatch(signOut())}
+        onConfirm={() => signOutSheet.closeAndRun(() => dispatch(signOut()))}
       />
     </View>
   );

@@ -1,18 +1,19 @@
 import Bell from "lucide-react-native/icons/bell";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
-import { useDispatch } from "react-redux";
-import spacing from "@assets/spacing";
-import Notice from "@components/Notice";
+import { useDispatch, useSelector } from "react-redux";
+import PermissionDeniedNotice from "@components/notification/PermissionDeniedNotice";
 import Surface from "@components/Surface";
 import ToggleRow from "@components/ToggleRow";
 import useNotificationPermission from "@hooks/useNotificationPermission";
+import { selectAreNotificationsEnabled } from "@redux/selectors";
 import { updatePreferences } from "@redux/thunks/preferenceThunks";
 
-const NotificationSetting = ({ isEnabled }) => {
+/** The toggle is off until the system has asked for the permission, since nothing shows before. */
+const NotificationSetting = () => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { permission, requestPermission, openSettings } = useNotificationPermission();
+  const isEnabled = useSelector(selectAreNotificationsEnabled);
+  const { permission, requestPermission } = useNotificationPermission();
 
   const handleChange = (notificationsEnabled) => {
     dispatch(updatePreferences({ notificationsEnabled }));
@@ -27,25 +28,12 @@ const NotificationSetting = ({ isEnabled }) => {
         icon={Bell}
         label={t("profile.notifications")}
         hint={t("profile.notificationsHint")}
-        value={isEnabled}
+        value={isEnabled && permission !== "undetermined"}
         onChange={handleChange}
       />
-      {isEnabled && permission === "denied" && (
-        <Notice
-          isBoxed
-          tone="warning"
-          message={t("profile.notificationsDenied")}
-          actionLabel={t("profile.openSettings")}
-          onAction={openSettings}
-          style={styles.notice}
-        />
-      )}
+      <PermissionDeniedNotice />
     </Surface>
   );
 };
 
 export default NotificationSetting;
-
-const styles = StyleSheet.create({
-  notice: { marginBottom: spacing.md },
-});

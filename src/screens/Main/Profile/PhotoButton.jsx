@@ -1,7 +1,6 @@
 import Camera from "lucide-react-native/icons/camera";
 import ImageIcon from "lucide-react-native/icons/image";
 import Trash from "lucide-react-native/icons/trash-2";
-import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import colors from "@assets/colors";
@@ -13,6 +12,7 @@ import OfflineNotice from "@components/OfflineNotice";
 import Sheet from "@components/Sheet";
 import Touchable from "@components/Touchable";
 import useConnection from "@hooks/useConnection";
+import useDeferredSheetAction from "@hooks/useDeferredSheetAction";
 import useResource from "@hooks/useResource";
 import usePhotoUpload from "./usePhotoUpload";
 
@@ -21,22 +21,11 @@ const PhotoButton = ({ displayName }) => {
   const { isOffline } = useConnection();
   const photoUrl = useResource("profilePhoto").data?.photoUrl;
   const { isPending, choosePhoto, removePhoto } = usePhotoUpload();
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
-  // iOS cannot present its picker until the sheet has gone.
-  const actionAfterClose = useRef(null);
-
-  const closeSheet = (action = null) => {
-    actionAfterClose.current = action;
-    setIsSheetVisible(false);
-  };
+  const photoSheet = useDeferredSheetAction();
 
   return (
     <>
-      <Touchable
-        label={t("profile.changePhoto")}
-        isBusy={isPending}
-        onPress={() => setIsSheetVisible(true)}
-      >
+      <Touchable label={t("profile.changePhoto")} isBusy={isPending} onPress={photoSheet.open}>
         <Avatar name={displayName} photoUrl={photoUrl} size={76} />
         <View style={styles.badge}>
           {isPending ? (
@@ -47,11 +36,9 @@ const PhotoButton = ({ displayName }) => {
         </View>
       </Touchable>
       <Sheet
-        isVisible={isSheetVisible}
+        {...photoSheet.sheetProps}
         title={t("profile.photoTitle")}
         subtitle={t("profile.photoMessage")}
-        onClose={() => closeSheet()}
-        onHidden={() => actionAfterClose.current?.()}
         footer={
           <>
             <OfflineNotice />
@@ -59,7 +46,7 @@ const PhotoButton = ({ displayName }) => {
               icon={ImageIcon}
               label={t("profile.choosePhoto")}
               isDisabled={isOffline}
-              onPress={() => closeSheet(choosePhoto)}
+              onPress={() => photoSheet.closeAndRun(choosePhoto)}
             />
             {Boolean(photoUrl) && (
               <Button
@@ -67,7 +54,7 @@ const PhotoButton = ({ displayName }) => {
                 icon={Trash}
                 label={t("profile.removePhoto")}
                 isDisabled={isOffline}
-                onPress={() => closeSheet(removePhoto)}
+                onPress={() => photoSheet.closeAndRun(removePhoto)}
               />
             )}
           </>

@@ -54,7 +54,7 @@ const Profile = () => {
           profile && (
             <>
               <ProfileCard profile={profile} />
-              <NotificationSetting isEnabled={profile.notificationsEnabled ?? true} />
+              <NotificationSetting />
             </>
           )
         }

@@ -2,7 +2,13 @@ import { screen } from "@testing-library/react-native";
 import { savePreferences } from "@api/services/accountService";
 import { buildManagerProfile } from "@tests/app/support/builders";
 import { mockFunctions, rejectWithRefusal } from "@tests/app/support/mockFunctions";
-import { advanceTime, FAILED, LOADING, renderScreen } from "@tests/app/support/renderScreen";
+import {
+  advanceTime,
+  FAILED,
+  LOADING,
+  renderScreen,
+  SHEET_ANIMATION_MS,
+} from "@tests/app/support/renderScreen";
 import { createFakeAdapters } from "../../../../dev/fakes/createFakeAdapters";
 import Profile from "./Profile";
 
@@ -12,13 +18,19 @@ jest.mock("@api/services/accountService", () => ({
 }));
 jest.mock("@api/services/sessionService", () => ({ endAuthSession: jest.fn() }));
 
-const SHEET_ANIMATION_MS = 1000;
-
 const pressInSheet = async (user, name) => {
   await advanceTime(SHEET_ANIMATION_MS);
   await user.press(screen.getByRole("button", { name }));
   await advanceTime(SHEET_ANIMATION_MS);
 };
+
+const renderWithPermission = (permission) => {
+  const adapters = createFakeAdapters();
+  adapters.notifier.setPermission(permission);
+  return renderScreen(Profile, { adapters });
+};
+
+const getNotificationToggle = () => screen.getByRole("switch", { name: /Notifications/ });
 
 const choosePhoto = async (pickPhoto) => {
   const adapters = createFakeAdapters({ imagePicker: { pickPhoto } });
@@ -61,15 +73,24 @@ test("saves the chosen language", async () => {
 });
 
 test("turns notifications off at once", async () => {
-  const { user } = await renderScreen(Profile);
-  await user.press(screen.getByRole("switch", { name: /Notifications/ }));
-  expect(screen.getByRole("switch", { name: /Notifications/ })).not.toBeChecked();
+  const { user } = await renderWithPermission("granted");
+  await user.press(getNotificationToggle());
+  expect(getNotificationToggle()).not.toBeChecked();
+});
+
+test("shows notifications as off until the permission is requested", async () => {
+  await renderWithPermission("undetermined");
+  expect(getNotificationToggle()).not.toBeChecked();
+});
+
+test("turning notifications on requests the permission", async () => {
+  const { user, adapters } = await renderWithPermission("undetermined");
+  await user.press(getNotificationToggle());
+  expect(adapters.notifier.getState().permission).toBe("granted");
 });
 
 test("refers to the system settings when permission is denied", async () => {
-  const adapters = createFakeAdapters();
-  adapters.notifier.setPermission("denied");
-  await renderScreen(Profile, { adapters });
+  await renderWithPermission("denied");
   expect(screen.getByRole("button", { name: "Open settings" })).toBeOnTheScreen();
 });
 

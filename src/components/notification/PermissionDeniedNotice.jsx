@@ -3,12 +3,12 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 import spacing from "@assets/spacing";
-import Notice from "@components/Notice";
 import useNotificationPermission from "@hooks/useNotificationPermission";
 import { selectAreNotificationsEnabled } from "@redux/selectors";
+import Notice from "../Notice";
 
 /** Shown only to a member whose notifications are on in the app and blocked by the system. */
-const PermissionHint = () => {
+const PermissionDeniedNotice = () => {
   const { t } = useTranslation();
   const { permission, openSettings } = useNotificationPermission();
   const isEnabled = useSelector(selectAreNotificationsEnabled);
@@ -24,13 +24,13 @@ const PermissionHint = () => {
       message={t("notifications.denied")}
       actionLabel={t("notifications.openSettings")}
       onAction={openSettings}
-      style={styles.hint}
+      style={styles.notice}
     />
   );
 };
 
-export default PermissionHint;
+export default PermissionDeniedNotice;
 
 const styles = StyleSheet.create({
-  hint: { marginBottom: spacing.md },
+  notice: { marginBottom: spacing.md },
 });
