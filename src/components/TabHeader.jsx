@@ -2,13 +2,16 @@ import { StyleSheet, View } from "react-native";
 import spacing, { sizes } from "@assets/spacing";
 import AppText from "./AppText";
 
-const TabHeader = ({ title, eyebrow, subtitle, right }) => (
+const TabHeader = ({ title, eyebrow, eyebrowTag, subtitle, right }) => (
   <View style={styles.header}>
     <View style={styles.texts}>
       {Boolean(eyebrow) && (
-        <AppText variant="small" color="textMuted">
-          {eyebrow}
-        </AppText>
+        <View style={styles.eyebrow}>
+          <AppText variant="small" color="textMuted">
+            {eyebrow}
+          </AppText>
+          {eyebrowTag}
+        </View>
       )}
       {/* A single word shrinks to fit instead of breaking across lines. */}
       <AppText
@@ -41,5 +44,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.md,
   },
   texts: { flex: 1, minHeight: sizes.touchTarget, justifyContent: "center" },
+  eyebrow: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
   right: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
 });

@@ -19,13 +19,13 @@ const sendAnnouncement = (title) =>
 
 const getBell = (page) => page.getByRole("button", { name: /^Announcements/ });
 
-const waitForCard = (page, title) => page.getByRole("button", { name: title }).waitFor();
+const waitForAnnouncement = (page, title) => page.getByRole("button", { name: title }).waitFor();
 
 const openHome = async (permission = "granted") => {
   const app = await openApp();
   await setPermission(app, permission);
   await signIn(app.page, "leyla");
-  await waitForCard(app.page, "Caspian Sessions");
+  await waitForAnnouncement(app.page, "Caspian Sessions");
   return app;
 };
 
@@ -64,7 +64,7 @@ test("a relaunch does not replay a notification", async () => {
 test("opening the list clears the unread mark for the account", async () => {
   const { page } = await openHome("undetermined");
   await sendAnnouncement("Vinyl night");
-  await waitForCard(page, "Vinyl night");
+  await waitForAnnouncement(page, "Vinyl night");
 
   await getBell(page).click();
   await getButton(page, "Back").click();

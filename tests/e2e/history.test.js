@@ -1,14 +1,21 @@
 import { addCard } from "../../dev/seed/seedHelpers.js";
-import { callFunctionAs, database, openApp, signIn, waitUntil } from "./support";
+import {
+  callFunctionAs,
+  database,
+  getButton,
+  getTab,
+  getVisibleText,
+  openApp,
+  signIn,
+  waitUntil,
+} from "./support";
 
 const openHistory = async (username) => {
   const { page } = await openApp();
   await signIn(page, username);
-  await page.getByRole("button", { name: "History", exact: true }).click();
+  await getButton(page, "History").click();
   return page;
 };
-
-const getVisibleText = (page, text) => page.getByText(text).filter({ visible: true });
 
 test("a card's tile leaves only that card's transactions", async () => {
   const page = await openHistory("leyla");
@@ -22,7 +29,7 @@ test("a card's tile leaves only that card's transactions", async () => {
 
 test("a card's tile leaves only the visits that it paid for", async () => {
   const page = await openHistory("leyla");
-  await page.getByRole("tab", { name: "Visits" }).click();
+  await getTab(page, "Visits").click();
   await expect(page.getByRole("button", { name: /Paid, 900\.00/ })).toBeVisible();
 
   await page.getByRole("button", { name: /^Card ending 4821/ }).click();

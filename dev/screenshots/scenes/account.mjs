@@ -1,6 +1,6 @@
+import { pressButton } from "../../automation/adminNavigation.mjs";
 import { signIn } from "../../automation/signIn.mjs";
-
-const getButton = (page, name) => page.getByRole("button", { name, exact: true });
+import { addCard } from "../../seed/seedHelpers.js";
 
 const openProfile = (page, t) => page.getByRole("tab", { name: t("common.tabs.profile") }).click();
 
@@ -8,21 +8,20 @@ export default [
   {
     name: "login",
     run: async ({ page, app, t, capture, callFunctionAs }) => {
-      const signInButton = getButton(page, t("auth.signIn"));
-      await getButton(page, t("common.callClub")).waitFor();
+      await page.getByText(t("common.callClub")).waitFor();
       await capture("login");
 
-      await signInButton.click();
+      await pressButton(page, t("auth.signIn"));
       await capture("login-field-errors");
 
       await page.getByRole("textbox", { name: t("auth.loginIdentifier") }).fill("050 123 45 67");
       await page.getByRole("textbox", { name: t("auth.password") }).fill("not-the-password");
-      await signInButton.click();
+      await pressButton(page, t("auth.signIn"));
       await page.getByRole("alert").waitFor();
       await capture("login-refused");
 
       await app.goOffline();
-      await signInButton.click();
+      await pressButton(page, t("auth.signIn"));
       await page.getByText(t("common.unreachable")).waitFor();
       await capture("login-offline");
 
@@ -34,11 +33,29 @@ export default [
     },
   },
   {
-    name: "temporaryPassword",
-    username: "newcomer",
-    run: async ({ page, t, capture }) => {
+    name: "newMember",
+    run: async ({ page, app, t, capture, database, callFunctionAs }) => {
+      const { userId, temporaryPassword } = await callFunctionAs("manager", "createMember", {
+        clientRequestId: "new-member",
+        displayName: "Məhəmmədəli Hacıbəyov",
+        phone: "+994504000000",
+        username: "mahammadali",
+      });
+      await addCard({ database }, { userId, balance: 12345650 });
+      await signIn(page, "mahammadali", { password: temporaryPassword });
       await page.getByText(t("auth.choosePasswordTitle")).waitFor();
       await capture("password-choose");
+
+      for (const name of [t("auth.newPassword"), t("auth.repeatedPassword")]) {
+        await page.getByRole("textbox", { name, exact: true }).fill("my-own-password");
+      }
+      await pressButton(page, t("auth.savePassword"));
+      await page.getByText(t("home.invitationTitle")).waitFor();
+      await capture("home-new-member");
+
+      await page.getByText(t("cards.balance")).click();
+      await app.goOffline();
+      await capture("home-new-member-card-back-offline");
     },
   },
   {
@@ -48,25 +65,26 @@ export default [
       await openProfile(page, t);
       await capture("profile");
 
-      await getButton(page, t("profile.changePhoto")).click();
+      await pressButton(page, t("profile.changePhoto"));
       await capture("profile-photo");
-      await getButton(page, t("ui.close")).click();
+      await pressButton(page, t("ui.close"));
 
-      await getButton(page, t("profile.logOut")).click();
+      await pressButton(page, t("profile.logOut"));
       await capture("profile-log-out");
-      await getButton(page, t("ui.cancel")).click();
+      await pressButton(page, t("ui.cancel"));
 
       await app.evaluateFakes((fakes) => fakes.notifier.setPermission("denied"));
-      await getButton(page, t("profile.changePassword")).click();
-      await getButton(page, t("auth.savePassword")).click();
+      await pressButton(page, t("profile.changePassword"));
+      await pressButton(page, t("auth.savePassword"));
       await capture("password-change-errors");
-      await getButton(page, t("ui.back")).click();
+      await pressButton(page, t("ui.back"));
 
-      await getButton(page, t("profile.deleteAccount")).click();
+      await pressButton(page, t("profile.deleteAccount"));
       await capture("profile-delete-account");
-      await getButton(page, t("ui.back")).click();
+      await pressButton(page, t("ui.back"));
 
       await app.goOffline();
+      await page.getByText("@leyla").scrollIntoViewIfNeeded();
       await capture("profile-offline-permission-denied");
     },
   },

@@ -1,8 +1,5 @@
 import { HOUR_MS } from "@khazri/domain/businessDate";
-
-const getButton = (page, name) => page.getByRole("button", { name });
-
-const openAnnouncements = (page, t) => getButton(page, t("announcements.title")).click();
+import { pressButton } from "../../automation/adminNavigation.mjs";
 
 const READ_AGE_MS = 100 * HOUR_MS;
 
@@ -15,11 +12,11 @@ export default [
         .doc("users/leyla")
         .update({ announcementsReadAt: new Date(Date.now() - READ_AGE_MS) }),
     run: async ({ page, app, t, capture, database, readDocument }) => {
-      await getButton(page, "Caspian Sessions").waitFor();
-      await openAnnouncements(page, t);
+      await page.getByText("Caspian Sessions").waitFor();
+      await pressButton(page, new RegExp(`^${t("announcements.title")}`));
       await capture("announcements");
 
-      await getButton(page, "Caspian Sessions").click();
+      await pressButton(page, /Caspian Sessions/);
       await capture("announcements-detail");
 
       const { photoUrl } = await readDocument("userPhotos/leyla");
@@ -29,13 +26,13 @@ export default [
       await page.getByText(t("announcements.missingTitle")).waitFor();
       await capture("announcements-detail-missing");
 
-      await getButton(page, t("announcements.seeAll")).click();
+      await pressButton(page, t("announcements.seeAll"));
       await app.goOffline();
       await capture("announcements-offline-permission-denied");
 
       await app.goOnline();
       await database.recursiveDelete(database.collection("announcements"));
-      await getButton(page, t("notifications.openSettings")).click();
+      await pressButton(page, t("notifications.openSettings"));
       await page.getByText(t("announcements.emptyTitle")).waitFor();
       await capture("announcements-empty");
     },

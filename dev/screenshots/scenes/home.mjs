@@ -1,20 +1,19 @@
+import { pressButton } from "../../automation/adminNavigation.mjs";
 import { addCard, addQueueEntry } from "../../seed/seedHelpers.js";
 
 const LONG_PRESS = { delay: 800 };
 
 /** A point on the strip that stays uncovered in the wallet's stack. */
-const ON_STRIP = { position: { x: 120, y: 30 } };
+const STRIP_POINT = { position: { x: 120, y: 30 } };
 
 const getCard = (page, lastDigits) => page.getByRole("button", { name: lastDigits }).first();
 
 const openHistory = async (page, t) => {
-  await page.getByRole("button", { name: t("home.history"), exact: true }).click();
+  await pressButton(page, t("home.history"));
   await page.getByRole("tab", { name: t("history.lists.visits") }).waitFor();
 };
 
 const showVisits = (page, t) => page.getByRole("tab", { name: t("history.lists.visits") }).click();
-
-const goBack = (page, t) => page.getByRole("button", { name: t("ui.back"), exact: true }).click();
 
 export default [
   {
@@ -33,7 +32,7 @@ export default [
       await getCard(page, "4821").click(LONG_PRESS);
       await page.getByText(t("cards.latest")).waitFor();
       await capture("wallet");
-      await page.getByRole("button", { name: /4821.*420/ }).click(ON_STRIP);
+      await page.getByRole("button", { name: /4821.*420/ }).click(STRIP_POINT);
       await capture("wallet-open-card");
 
       await page.getByRole("button", { name: t("cards.allHistory") }).click();
@@ -71,7 +70,7 @@ export default [
       await capture("home-book-again");
       await openHistory(page, t);
       await capture("history-single-card");
-      await goBack(page, t);
+      await pressButton(page, t("ui.back"));
 
       await database.doc("memberCards/ilqar-blue").update({ blocked: true, balance: 12345650 });
       for (let cardCount = 1; cardCount < 10; cardCount += 1) {
@@ -82,7 +81,7 @@ export default [
       await getCard(page, "7408").click(LONG_PRESS);
       await page.getByText(t("cards.wallet"), { exact: true }).waitFor();
       await capture("wallet-ten-cards");
-      await page.getByRole("button", { name: t("cards.blocked") }).click(ON_STRIP);
+      await page.getByRole("button", { name: t("cards.blocked") }).click(STRIP_POINT);
       await capture("wallet-blocked-card");
     },
   },

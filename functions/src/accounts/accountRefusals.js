@@ -8,7 +8,7 @@ export const accountRefusals = defineRefusals({
     detail: {
       az: "Telefon, istifadəçi adı və ya şifrə yanlışdır.",
       en: "Wrong phone, username or password.",
-      ru: "Неверный телефон, имя пользователя или пароль.",
+      ru: "Неверный телефон, логин или пароль.",
     },
   }),
   tooManyAttempts: ({ retryAfterMinutes }) => ({

@@ -32,7 +32,7 @@ export const memberRefusals = defineRefusals({
     detail: {
       az: "Bu istifadəçi adı artıq tutulub.",
       en: "This username is taken.",
-      ru: "Это имя пользователя уже занято.",
+      ru: "Этот логин уже занят.",
     },
   }),
   ownAccount: () => ({

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
-import { buildAnnouncement, buildProfile } from "../../../tests/app/support/builders";
-import { renderScreen } from "../../../tests/app/support/renderScreen";
+import { buildAnnouncement, buildProfile } from "@tests/app/support/builders";
+import { renderScreen } from "@tests/app/support/renderScreen";
 import AnnouncementsButton from "./AnnouncementsButton";
 
 const announcements = [

@@ -4,18 +4,15 @@ import useResource from "@hooks/useResource";
 import routeNames from "@navigation/routeNames";
 import Skeleton from "../Skeleton";
 import AnnouncementCard, { ANNOUNCEMENT_CARD_HEIGHT } from "./AnnouncementCard";
-import { isUnread } from "./readState";
-import useAnnouncementReadState from "./useAnnouncementReadState";
 
 /** Renders nothing if there is no announcement to show. */
-const LatestAnnouncementBanner = ({ style }) => {
+const LatestAnnouncementBanner = () => {
   const navigation = useNavigation();
   const { data: announcements, status } = useResource("announcements");
-  const { readTime } = useAnnouncementReadState();
   const announcement = announcements?.[0];
 
   if (status === "loading") {
-    return <Skeleton height={ANNOUNCEMENT_CARD_HEIGHT} radius={radii.card} style={style} />;
+    return <Skeleton height={ANNOUNCEMENT_CARD_HEIGHT} radius={radii.card} />;
   }
   if (!announcement) {
     return null;
@@ -23,11 +20,9 @@ const LatestAnnouncementBanner = ({ style }) => {
   return (
     <AnnouncementCard
       announcement={announcement}
-      isUnread={isUnread(announcement, readTime)}
       onPress={() =>
         navigation.navigate(routeNames.announcementDetail, { announcementId: announcement.id })
       }
-      style={style}
     />
   );
 };

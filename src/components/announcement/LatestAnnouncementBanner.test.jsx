@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
-import { buildAnnouncement } from "../../../tests/app/support/builders";
-import { renderScreen } from "../../../tests/app/support/renderScreen";
+import { buildAnnouncement } from "@tests/app/support/builders";
+import { renderScreen } from "@tests/app/support/renderScreen";
 import LatestAnnouncementBanner from "./LatestAnnouncementBanner";
 
 test("opens the latest announcement", async () => {

@@ -6,38 +6,35 @@ import CardSurface from "./CardSurface";
 import CardText from "./CardText";
 import useCardTexts from "./useCardTexts";
 
-/** A longer user ID is set in a smaller size, on up to two lines. */
-const MAX_SHORT_ID_LENGTH = 12;
-
-const CardField = ({ label, value, style, ...valueProps }) => (
+const CardField = ({ label, value, variant = "smallStrong", style }) => (
   <View style={style}>
     <CardText variant="caption">{label}</CardText>
-    <CardText variant="smallStrong" {...valueProps}>
-      {value}
-    </CardText>
+    <CardText variant={variant}>{value}</CardText>
   </View>
 );
 
 const CardBack = ({ card, owner }) => {
   const fields = useCardTexts().getCardFields(card, owner);
-  const isLongId = card.userId.length > MAX_SHORT_ID_LENGTH;
 
   return (
     <CardSurface card={card} isReversed>
-      <View style={styles.stripe}>{card.blocked && <BlockedTag />}</View>
+      <View style={styles.stripe}>
+        {card.blocked ? (
+          <BlockedTag />
+        ) : (
+          <CardText variant="small">{fields.balance.label}</CardText>
+        )}
+        <CardText variant="bodyStrong" style={styles.balance}>
+          {fields.balance.value}
+        </CardText>
+      </View>
       <View style={styles.fields}>
         <CardField {...fields.cardNumber} variant="monoLarge" />
+        {/* A user ID has 24 characters, so it takes a whole row. */}
+        <CardField {...fields.userId} />
         <View style={styles.row}>
-          <CardField
-            {...fields.userId}
-            {...(isLongId && { variant: "caption", numberOfLines: 2 })}
-            style={styles.firstColumn}
-          />
-          <CardField {...fields.phone} style={styles.secondColumn} />
-        </View>
-        <View style={styles.row}>
-          <CardField {...fields.balance} style={styles.firstColumn} />
-          <CardField {...fields.purchasedAt} style={styles.secondColumn} />
+          <CardField {...fields.phone} style={styles.phone} />
+          <CardField {...fields.purchasedAt} />
         </View>
       </View>
     </CardSurface>
@@ -48,12 +45,16 @@ export default CardBack;
 
 const styles = StyleSheet.create({
   stripe: {
-    height: "16%",
+    height: "18%",
     marginTop: "4.5%",
-    justifyContent: "center",
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: spacing.xs,
     paddingHorizontal: spacing.gutter,
     backgroundColor: withOpacity(colors.background, 0.82),
   },
+  balance: { flexShrink: 1 },
   fields: {
     flex: 1,
     justifyContent: "space-evenly",
@@ -61,7 +62,5 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.xs,
   },
   row: { flexDirection: "row", gap: spacing.sm },
-  firstColumn: { flex: 1 },
-  // As wide as a phone number; the user ID takes the rest.
-  secondColumn: { width: 130 },
+  phone: { flex: 1 },
 });

@@ -1,4 +1,4 @@
-import { buildReservation, NOW, parseBakuTime } from "../../../tests/app/support/builders";
+import { buildReservation, NOW, parseBakuTime } from "@tests/app/support/builders";
 import listReminders from "./listReminders";
 
 const listFor = (reservationOverrides, options) =>

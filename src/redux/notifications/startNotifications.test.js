@@ -4,9 +4,9 @@ import {
   buildQueueEntry,
   buildReservation,
   NOW,
-} from "../../../tests/app/support/builders";
-import { FAILED, LOADING } from "../../../tests/app/support/createTestStore";
-import { startTestNotifications } from "../../../tests/app/support/startTestNotifications";
+} from "@tests/app/support/builders";
+import { FAILED, LOADING } from "@tests/app/support/createTestStore";
+import { startTestNotifications } from "@tests/app/support/startTestNotifications";
 import { reconnectRequested } from "../slices/connectionSlice";
 import { languageChosen } from "../slices/deviceSlice";
 import { preferencesChanged } from "../slices/resourcesSlice";

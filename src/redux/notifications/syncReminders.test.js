@@ -1,7 +1,7 @@
 import { configureStore } from "@reduxjs/toolkit";
-import { buildProfile, buildReservation, parseBakuTime } from "../../../tests/app/support/builders";
-import { createResourceAction, createTestStore } from "../../../tests/app/support/createTestStore";
-import { startTestNotifications } from "../../../tests/app/support/startTestNotifications";
+import { buildProfile, buildReservation, parseBakuTime } from "@tests/app/support/builders";
+import { createResourceAction, createTestStore } from "@tests/app/support/createTestStore";
+import { startTestNotifications } from "@tests/app/support/startTestNotifications";
 import rootReducer from "../rootReducer";
 import { clockOffsetMeasured } from "../slices/connectionSlice";
 import { languageChosen } from "../slices/deviceSlice";

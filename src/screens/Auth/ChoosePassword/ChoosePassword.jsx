@@ -9,12 +9,14 @@ import IconButton from "@components/IconButton";
 import IconDisc from "@components/IconDisc";
 import PasswordChangeScreen from "@components/PasswordChangeScreen";
 import ScreenHeader from "@components/ScreenHeader";
+import useIsShortWindow from "@hooks/useIsShortWindow";
 import { signOut } from "@redux/thunks/sessionThunks";
 
 /** The only screen of a member who signed in with a temporary password. */
 const ChoosePassword = () => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
+  const isShortWindow = useIsShortWindow();
 
   const signOutButton = (
     <IconButton icon={LogOut} label={t("profile.logOut")} onPress={() => dispatch(signOut())} />
@@ -23,7 +25,7 @@ const ChoosePassword = () => {
   return (
     <PasswordChangeScreen header={<ScreenHeader leading="none" right={signOutButton} />}>
       <View style={styles.introduction}>
-        <IconDisc icon={KeyRound} tone="accent" size={56} />
+        {!isShortWindow && <IconDisc icon={KeyRound} tone="accent" size={56} />}
         <AppText role="heading" variant="title">
           {t("auth.choosePasswordTitle")}
         </AppText>

@@ -3,6 +3,7 @@ import QrCode from "lucide-react-native/icons/qr-code";
 import { useTranslation } from "react-i18next";
 import { getBusinessDate } from "@khazri/domain/businessDate";
 import ListRow from "@components/ListRow";
+import { isEntryCodeVisible } from "@components/reservation/statusAppearance";
 import Surface from "@components/Surface";
 import useFormatters from "@hooks/useFormatters";
 import useNow from "@hooks/useNow";
@@ -17,7 +18,7 @@ const CachedEntryCodeButton = () => {
   const tonight = getBusinessDate(useNow());
   const { data: reservations = [] } = useResource("activeReservations");
   const reservation = reservations.find(
-    ({ status, businessDate }) => status !== "pending" && businessDate >= tonight,
+    ({ status, businessDate }) => isEntryCodeVisible(status) && businessDate >= tonight,
   );
 
   if (!reservation) {

@@ -17,9 +17,15 @@ import AnnouncementSkeleton from "./AnnouncementSkeleton";
 
 /** A recent announcement comes from the cached list, so it also opens offline. */
 const useAnnouncement = (announcementId) => {
-  const listed = useResource("announcements").data?.find(({ id }) => id === announcementId);
-  const fetched = useResource("announcement", { announcementId }, { isEnabled: !listed });
-  return listed ? { data: listed, status: "ready" } : fetched;
+  const listedAnnouncement = useResource("announcements").data?.find(
+    ({ id }) => id === announcementId,
+  );
+  const resource = useResource(
+    "announcement",
+    { announcementId },
+    { isEnabled: !listedAnnouncement },
+  );
+  return listedAnnouncement ? { data: listedAnnouncement, status: "ready" } : resource;
 };
 
 const AnnouncementDetail = ({ navigation, route }) => {

@@ -2,8 +2,8 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { savePreferences } from "@api/services/accountService";
 import i18n from "@i18n/i18n";
 import { getResourceKey } from "@redux/resourceKey";
-import { buildAnnouncement } from "../../../../tests/app/support/builders";
-import { FAILED, renderScreen } from "../../../../tests/app/support/renderScreen";
+import { buildAnnouncement } from "@tests/app/support/builders";
+import { FAILED, renderScreen } from "@tests/app/support/renderScreen";
 import AnnouncementDetail from "./AnnouncementDetail";
 
 jest.mock("@api/services/accountService");

@@ -2,7 +2,7 @@ import { useEffect, useRef } from "react";
 import Check from "lucide-react-native/icons/check";
 import Lock from "lucide-react-native/icons/lock";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { maskCardNumber } from "@khazri/domain/cards";
 import colors from "@assets/colors";
@@ -22,8 +22,8 @@ const RING_WIDTH = 2;
 const RING_GAP = 2;
 const TOTAL_KEY = "total";
 
-/** Leaves the edge of the previous tile in view. */
-const SCROLL_MARGIN = 48;
+/** Keeps the edge of the tile after the selected one in view. */
+const SCROLL_MARGIN = 20;
 
 /** The tile of the total has a card's shape, in the surface colours. */
 const TOTAL_COLORS = { gradientFrom: colors.border, gradientTo: colors.surface };
@@ -54,14 +54,14 @@ const BalanceTiles = ({ cards, selectedCardId, onSelect }) => {
   const rowRef = useRef(null);
   const isMotionReduced = useReducedMotion();
   const [layouts, createLayoutHandler] = useItemLayouts();
-  const selectedX = layouts[selectedCardId ?? TOTAL_KEY]?.x ?? 0;
+  const { width: windowWidth } = useWindowDimensions();
+  // The row scrolls only as far as it must to show the whole selected tile.
+  const { x = 0, width = 0 } = layouts[selectedCardId ?? TOTAL_KEY] ?? {};
+  const scrollX = Math.max(x + width + SCROLL_MARGIN - windowWidth, 0);
 
   useEffect(() => {
-    rowRef.current?.scrollTo({
-      x: Math.max(selectedX - SCROLL_MARGIN, 0),
-      animated: !isMotionReduced,
-    });
-  }, [selectedX, isMotionReduced]);
+    rowRef.current?.scrollTo({ x: scrollX, animated: !isMotionReduced });
+  }, [scrollX, isMotionReduced]);
 
   if (cards.length === 1) {
     const [card] = cards;
@@ -113,7 +113,7 @@ export default BalanceTiles;
 
 const styles = StyleSheet.create({
   tile: {
-    minWidth: 148,
+    minWidth: 128,
     padding: RING_GAP,
     borderRadius: radii.input + RING_GAP + RING_WIDTH,
     borderWidth: RING_WIDTH,

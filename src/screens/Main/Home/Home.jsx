@@ -1,7 +1,9 @@
+import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 import spacing from "@assets/spacing";
 import LatestAnnouncementBanner from "@components/announcement/LatestAnnouncementBanner";
+import OfflineNotice from "@components/OfflineNotice";
 import QueueStatusRow from "@components/queue/QueueStatusRow";
 import Screen from "@components/Screen";
 import { selectIsAdmin } from "@redux/selectors";
@@ -12,6 +14,7 @@ import NextReservation from "./NextReservation";
 import QuickActions from "./QuickActions";
 
 const Home = () => {
+  const { t } = useTranslation();
   const isAdmin = useSelector(selectIsAdmin);
 
   return (
@@ -20,6 +23,7 @@ const Home = () => {
       <HomeCards />
       <QuickActions />
       <NextReservation />
+      <OfflineNotice message={t("home.offlineBooking")} />
       <QueueStatusRow />
       <LatestAnnouncementBanner />
     </Screen>

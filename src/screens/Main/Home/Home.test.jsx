@@ -3,6 +3,7 @@ import {
   buildAnnouncement,
   buildManagerProfile,
   buildReservation,
+  parseBakuTime,
 } from "@tests/app/support/builders";
 import { FAILED, LOADING, renderScreen } from "@tests/app/support/renderScreen";
 import Home from "./Home";
@@ -33,6 +34,12 @@ test("shows the latest announcement", async () => {
   expect(screen.getByText("Caspian Sessions")).toBeOnTheScreen();
 });
 
+test("only the bell marks announcements as unread", async () => {
+  await renderHome({ announcements: [buildAnnouncement()] });
+  expect(getButton("Announcements, 1 unread")).toBeOnTheScreen();
+  expect(getButton(/Caspian Sessions/)).not.toHaveTextContent(/New/i);
+});
+
 describe("the next reservation", () => {
   test("has its entry code one tap away", async () => {
     const { user, getCurrentRoute } = await renderHome({
@@ -43,6 +50,17 @@ describe("the next reservation", () => {
       name: "EntryCode",
       params: { reservationId: "next" },
     });
+  });
+
+  test("is not hidden by an open bill of an earlier night", async () => {
+    const startAt = parseBakuTime("2027-01-15 23:00");
+    await renderHome({
+      activeReservations: [
+        buildReservation({ id: "open-bill", status: "seated", startAt }),
+        buildReservation({ id: "next" }),
+      ],
+    });
+    expect(screen.getByText("Confirmed")).toBeOnTheScreen();
   });
 
   test("is replaced by Book again, from the last paid visit", async () => {
@@ -61,13 +79,13 @@ describe("the next reservation", () => {
 
   test("is replaced by an invitation for a guest who has never visited", async () => {
     const { user, getCurrentRoute } = await renderHome();
-    await user.press(getButton(/^Your table is waiting/));
+    await user.press(getButton(/^Nothing booked yet/));
     expect(getCurrentRoute().name).toBe("Wizard");
   });
 
   test("is not replaced by an invitation while it loads", async () => {
     await renderHome({ activeReservations: LOADING });
-    expect(screen.queryByText("Your table is waiting")).toBeNull();
+    expect(screen.queryByText("Nothing booked yet")).toBeNull();
   });
 
   test("shows the error state when it fails", async () => {

@@ -5,7 +5,7 @@ import AnnouncementsButton from "@components/announcement/AnnouncementsButton";
 import OfflineTag from "@components/OfflineTag";
 import TabHeader from "@components/TabHeader";
 import useNow from "@hooks/useNow";
-import { selectIsAdmin, selectIsOffline, selectProfile } from "@redux/selectors";
+import { selectIsAdmin, selectProfile } from "@redux/selectors";
 import { getFirstName } from "@utils/personName";
 import getDayPeriod from "./getDayPeriod";
 
@@ -14,17 +14,15 @@ const HomeHeader = () => {
   const now = useNow();
   const profile = useSelector(selectProfile);
   const isAdmin = useSelector(selectIsAdmin);
-  const isOffline = useSelector(selectIsOffline);
 
   return (
     <TabHeader
       eyebrow={t(`home.greetings.${getDayPeriod(now)}`)}
+      eyebrowTag={<OfflineTag />}
       title={profile ? getFirstName(profile.displayName) : t("home.welcome")}
       right={
         <>
-          <OfflineTag />
-          {/* A narrow phone has room for one tag beside the name. */}
-          {isAdmin && !isOffline && <AdminBadge />}
+          {isAdmin && <AdminBadge />}
           <AnnouncementsButton />
         </>
       }

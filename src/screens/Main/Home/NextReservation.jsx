@@ -1,6 +1,8 @@
+import { getBusinessDate } from "@khazri/domain/businessDate";
 import ListSkeleton from "@components/ListSkeleton";
 import ReservationCard from "@components/reservation/ReservationCard";
 import UnavailableState from "@components/UnavailableState";
+import useNow from "@hooks/useNow";
 import useResource from "@hooks/useResource";
 import BookingPrompt from "./BookingPrompt";
 
@@ -8,9 +10,15 @@ const NextReservation = () => {
   const activeReservations = useResource("activeReservations");
   const pastReservations = useResource("pastReservations");
   const memberCards = useResource("memberCards");
+  const tonight = getBusinessDate(useNow());
 
-  if (activeReservations.data?.length > 0) {
-    return <ReservationCard reservation={activeReservations.data[0]} />;
+  // An open bill or a cached reservation of an earlier night must not hide the next QR.
+  const reservations = activeReservations.data ?? [];
+  const reservation =
+    reservations.find(({ businessDate }) => businessDate >= tonight) ?? reservations[0];
+
+  if (reservation) {
+    return <ReservationCard reservation={reservation} />;
   }
   if (activeReservations.status === "loading" || pastReservations.status === "loading") {
     return <ListSkeleton rowCount={1} variant="card" />;

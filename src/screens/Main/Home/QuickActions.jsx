@@ -9,7 +9,6 @@ import colors from "@assets/colors";
 import spacing, { radii } from "@assets/spacing";
 import AppText from "@components/AppText";
 import Icon from "@components/Icon";
-import OfflineNotice from "@components/OfflineNotice";
 import Touchable from "@components/Touchable";
 import useConnection from "@hooks/useConnection";
 import routeNames from "@navigation/routeNames";
@@ -41,24 +40,21 @@ const QuickActions = () => {
   const { isOffline } = useConnection();
 
   return (
-    <View style={styles.container}>
-      <View style={styles.row}>
-        <QuickAction
-          label={t("home.reserve")}
-          icon={Plus}
-          routeName={routeNames.wizard}
-          isPrimary
-          isDisabled={isOffline}
-        />
-        <QuickAction label={t("common.tabs.map")} icon={MapIcon} routeName={routeNames.clubMap} />
-        <QuickAction
-          label={t("common.tabs.reservations")}
-          icon={Ticket}
-          routeName={routeNames.reservations}
-        />
-        <QuickAction label={t("home.history")} icon={History} routeName={routeNames.history} />
-      </View>
-      <OfflineNotice message={t("home.offlineBooking")} />
+    <View style={styles.row}>
+      <QuickAction
+        label={t("home.reserve")}
+        icon={Plus}
+        routeName={routeNames.wizard}
+        isPrimary
+        isDisabled={isOffline}
+      />
+      <QuickAction label={t("common.tabs.map")} icon={MapIcon} routeName={routeNames.clubMap} />
+      <QuickAction
+        label={t("common.tabs.reservations")}
+        icon={Ticket}
+        routeName={routeNames.reservations}
+      />
+      <QuickAction label={t("home.history")} icon={History} routeName={routeNames.history} />
     </View>
   );
 };
@@ -66,8 +62,7 @@ const QuickActions = () => {
 export default QuickActions;
 
 const styles = StyleSheet.create({
-  container: { gap: spacing.md, paddingVertical: spacing.xs },
-  row: { flexDirection: "row", marginHorizontal: -spacing.sm },
+  row: { flexDirection: "row", marginHorizontal: -spacing.sm, paddingVertical: spacing.xs },
   action: { flex: 1, alignItems: "center", gap: 6 },
   disc: {
     width: DISC_SIZE,
