@@ -30,6 +30,8 @@ const UNTRANSPILED_PACKAGES = [
 
 module.exports = {
   testTimeout: 90000,
+  // A worker keeps the modules of each file that it has run, so it is restarted at this size.
+  workerIdleMemoryLimit: "1200MB",
   projects: [
     {
       displayName: "app",
