@@ -3,6 +3,7 @@ import { createTransform } from "redux-persist";
 import * as v from "valibot";
 import { LANGUAGES } from "@khazri/domain/languages";
 import resourceDefinitions from "./resourceDefinitions";
+import skipRepeatedWrites from "./skipRepeatedWrites";
 
 /** Raise it with a migration in `restoreCache` whenever a stored shape changes. */
 const CACHE_VERSION = 1;
@@ -71,16 +72,16 @@ const restoreCache = async (storedState) =>
       .map(([sliceName, result]) => [sliceName, result.output]),
   );
 
-/** The redux-persist configuration. */
-const offlineCache = {
+/** Returns the redux-persist configuration. */
+const createOfflineCache = () => ({
   key: "khazri",
   version: CACHE_VERSION,
-  storage: AsyncStorage,
+  storage: skipRepeatedWrites(AsyncStorage),
   whitelist: Object.keys(SLICE_SCHEMAS),
   transforms: [createTransform(selectStoredSlice)],
   migrate: restoreCache,
   // The default gives up after 5 s and then overwrites the cache with an empty state.
   timeout: 0,
-};
+});
 
-export default offlineCache;
+export default createOfflineCache;

@@ -1,6 +1,6 @@
 import { configureStore } from "@reduxjs/toolkit";
 import { persistReducer, persistStore } from "redux-persist";
-import offlineCache from "./offlineCache";
+import createOfflineCache from "./offlineCache";
 import rootReducer from "./rootReducer";
 
 /**
@@ -9,7 +9,7 @@ import rootReducer from "./rootReducer";
  */
 export const createAppStore = () => {
   const store = configureStore({
-    reducer: persistReducer(offlineCache, rootReducer),
+    reducer: persistReducer(createOfflineCache(), rootReducer),
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
         thunk: { extraArgument: { flushCache: () => persistor.flush() } },
