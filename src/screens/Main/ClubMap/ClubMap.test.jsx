@@ -72,6 +72,14 @@ describe("tables", () => {
     });
   });
 
+  test("a night shows the listener's statuses until its first poll answers", async () => {
+    await renderMap({
+      availability: [buildAvailability("T12")],
+      resources: { [getFloorKey(SATURDAY)]: LOADING },
+    });
+    expect(getButton(/^T12, reserved/)).toBeOnTheScreen();
+  });
+
   test("a released hold frees its table before the next poll", async () => {
     const availability = [
       buildAvailability("T12", { status: "held", holdId: "hold-1", expiresAt: NOW + 60000 }),
@@ -165,7 +173,7 @@ describe("header", () => {
 
 describe("states", () => {
   test("the first poll shows a skeleton", async () => {
-    await renderMap({ resources: { [getFloorKey(SATURDAY)]: LOADING } });
+    await renderMap({ resources: { [getFloorKey(SATURDAY)]: LOADING, [UPCOMING_KEY]: LOADING } });
     expect(screen.getByRole("progressbar", { name: "Loading" })).toBeOnTheScreen();
   });
 

@@ -6,6 +6,7 @@ const EMPTY_FLOOR = { tables: [], availability: [] };
 
 /**
  * Returns one night's `{ tables, availability, status }`, polled while the screen is focused.
+ * Until a night's first poll answers, the listeners' data stands in, so the plan stays mounted.
  *
  * Closing the wizard releases its hold just after the map's poll has read it. So a polled hold
  * follows the listener of the night marks, or the guest's own table would look held for 30 s.
@@ -13,7 +14,13 @@ const EMPTY_FLOOR = { tables: [], availability: [] };
 const usePolledFloor = (businessDate) => {
   const options = { isPaused: !useIsFocused() };
   const { data = EMPTY_FLOOR, status } = useResource("polledFloor", { businessDate }, options);
+  const { data: liveTables } = useResource("tables");
   const liveAvailability = useUpcomingAvailability(options);
+
+  if (status === "loading" && liveTables && liveAvailability) {
+    const availability = liveAvailability.filter((item) => item.businessDate === businessDate);
+    return { tables: liveTables, availability, status: "ready" };
+  }
 
   const availability = data.availability.flatMap((document) =>
     document.status === "held" && liveAvailability
