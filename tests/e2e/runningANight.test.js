@@ -91,6 +91,7 @@ test("a guest joins the queue, is called and is admitted to a table", async () =
 
   await expect(entryCard.getByRole("progressbar")).toBeVisible();
   await getButton(entryCard, "Admit").click();
+  await adminPage.getByRole("button", { name: /^Show all tables/ }).click();
   await adminPage.getByRole("radio", { name: /^T12 · Main/ }).click();
   await getButton(adminPage, "Admit to T12").click();
 

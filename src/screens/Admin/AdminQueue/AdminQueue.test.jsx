@@ -93,6 +93,18 @@ describe("admission", () => {
     expect(screen.getByRole("radio", { name: /^T12 · Main/ })).toBeOnTheScreen();
   });
 
+  test("lists six tables until staff ask for all", async () => {
+    const { user, deliverResource } = await renderQueue([buildQueueEntry()]);
+    await deliverResource(
+      "tables",
+      Array.from({ length: 9 }, (_, index) => buildTable(`S${index}`)),
+    );
+    await user.press(getButton("Admit"));
+    expect(screen.getAllByRole("radio", { name: /^S\d/ })).toHaveLength(6);
+    await user.press(getButton("Show all tables (9)"));
+    expect(screen.getAllByRole("radio", { name: /^S\d/ })).toHaveLength(9);
+  });
+
   test("needs no table", async () => {
     const { admitQueueEntry } = mockFunctions({ admitQueueEntry: () => ({}) });
     const { user } = await renderQueue([buildQueueEntry()]);

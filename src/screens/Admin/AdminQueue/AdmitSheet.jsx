@@ -5,6 +5,7 @@ import DoorOpen from "lucide-react-native/icons/door-open";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { admitQueueEntry } from "@api/services/queueService";
+import Button from "@components/Button";
 import Notice from "@components/Notice";
 import RadioRow from "@components/RadioRow";
 import ResourceView from "@components/ResourceView";
@@ -15,12 +16,16 @@ import useServerAction from "@hooks/useServerAction";
 import { presentToast } from "@utils/toast";
 import useFittingTables from "./useFittingTables";
 
+/** How many of the best-fitting tables are listed until staff ask for all. */
+const INITIAL_TABLE_COUNT = 6;
+
 const AdmitSheet = ({ entry, isVisible, onClose }) => {
   const { t } = useTranslation();
   const { formatPrice, translateField } = useFormatters();
   const action = useServerAction(admitQueueEntry);
   const tablesResource = useFittingTables(entry);
   const [selectedTable, setSelectedTable] = useState(null);
+  const [isExpanded, setIsExpanded] = useState(false);
 
   const admitParty = async () => {
     const { isSuccess } = await action.run({ queueEntryId: entry.id, tableId: selectedTable?.id });
@@ -45,6 +50,26 @@ const AdmitSheet = ({ entry, isVisible, onClose }) => {
     />
   );
 
+  const renderTables = (tables) =>
+    isExpanded || tables.length <= INITIAL_TABLE_COUNT ? (
+      tables.map(renderTable)
+    ) : (
+      <>
+        {tables.slice(0, INITIAL_TABLE_COUNT).map(renderTable)}
+        <Button
+          variant="text"
+          size="small"
+          label={t("adminQueue.admission.showAllTables", { tableCount: tables.length })}
+          onPress={() => setIsExpanded(true)}
+        />
+      </>
+    );
+
+  const resetSheet = () => {
+    setSelectedTable(null);
+    setIsExpanded(false);
+  };
+
   return (
     <ServerActionSheet
       action={action}
@@ -58,7 +83,7 @@ const AdmitSheet = ({ entry, isVisible, onClose }) => {
       }
       onConfirm={admitParty}
       onClose={onClose}
-      onHidden={() => setSelectedTable(null)}
+      onHidden={resetSheet}
     >
       <View role="radiogroup">
         <RadioRow
@@ -71,7 +96,7 @@ const AdmitSheet = ({ entry, isVisible, onClose }) => {
         <ResourceView resources={[tablesResource]} isCompact>
           {(tables) =>
             tables.length > 0 ? (
-              tables.map(renderTable)
+              renderTables(tables)
             ) : (
               <Notice message={t("adminQueue.admission.noFreeTable")} />
             )

@@ -21,10 +21,9 @@ const useFittingTables = ({ businessDate, guestCount }) => {
   }
 
   const [tables, halls, availabilityDocuments, settings] = resources.map(({ data }) => data);
-  const isFree = (table) => {
-    const availability = availabilityDocuments.find(({ tableId }) => tableId === table.id);
-    return getTableStatus({ table, availability, now }) === "free";
-  };
+  const availabilityByTableId = new Map(availabilityDocuments.map((item) => [item.tableId, item]));
+  const isFree = (table) =>
+    getTableStatus({ table, availability: availabilityByTableId.get(table.id), now }) === "free";
   const data = tables
     .filter((table) => isFree(table) && !getPartySizeError({ guests: guestCount, table, settings }))
     .sort(compareBestFitFirst)
