@@ -64,8 +64,24 @@ export const createSearchTerms = (query) =>
     .map((word) => truncateWord(word, MAX_TERM_LENGTH))
     .sort((first, second) => second.length - first.length);
 
-/** Tells whether every term of `query` occurs in `texts`, which may hold nulls and E.164 phones. */
-export const matchesSearch = (texts, query) => {
-  const words = texts.filter(Boolean).flatMap(listSearchWords);
-  return createSearchTerms(query).every((term) => words.some((word) => word.includes(term)));
+/**
+ * Returns `(items, query) => items` that keeps the items whose texts hold every term of `query`.
+ * An item's words are cached by its identity, so that a keystroke only compares them.
+ *
+ * @param {(item: object) => (string | null)[]} listTexts The texts may include E.164 phones.
+ */
+export const createSearchFilter = (listTexts) => {
+  const wordsByItem = new WeakMap();
+  const getWords = (item) => {
+    if (!wordsByItem.has(item)) {
+      wordsByItem.set(item, listTexts(item).filter(Boolean).flatMap(listSearchWords));
+    }
+    return wordsByItem.get(item);
+  };
+  return (items, query) => {
+    const terms = createSearchTerms(query);
+    return items.filter((item) =>
+      terms.every((term) => getWords(item).some((word) => word.includes(term))),
+    );
+  };
 };

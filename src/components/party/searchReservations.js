@@ -1,6 +1,11 @@
-import { matchesSearch } from "@khazri/domain/search";
+import { createSearchFilter } from "@khazri/domain/search";
 
-export const searchReservations = (reservations, query) =>
-  reservations.filter(({ guestName, guestPhone, memberCardNumber, entryCode, tableLabel }) =>
-    matchesSearch([guestName, guestPhone, memberCardNumber, entryCode, tableLabel], query),
-  );
+export const searchReservations = createSearchFilter(
+  ({ guestName, guestPhone, memberCardNumber, entryCode, tableLabel }) => [
+    guestName,
+    guestPhone,
+    memberCardNumber,
+    entryCode,
+    tableLabel,
+  ],
+);

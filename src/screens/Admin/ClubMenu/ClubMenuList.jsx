@@ -4,7 +4,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { LANGUAGES, getTranslatedField } from "@khazri/domain/languages";
-import { matchesSearch } from "@khazri/domain/search";
+import { createSearchFilter } from "@khazri/domain/search";
 import spacing from "@assets/spacing";
 import groupByCategory from "@components/menu/groupByCategory";
 import OfflineNotice from "@components/OfflineNotice";
@@ -14,11 +14,12 @@ import StateMessage from "@components/StateMessage";
 import useFormatters from "@hooks/useFormatters";
 import ClubMenuRow from "./ClubMenuRow";
 
-const listSearchTexts = (menuItem) =>
+const searchMenuItems = createSearchFilter((menuItem) =>
   LANGUAGES.flatMap((language) => [
     getTranslatedField(menuItem, "name", language),
     getTranslatedField(menuItem, "category", language),
-  ]);
+  ]),
+);
 
 /** Each category's heading is a row before its items. */
 const listRows = (menuItems) =>
@@ -31,9 +32,7 @@ const ClubMenuList = ({ menuItems, isEditable }) => {
   const { t } = useTranslation();
   const { translateField } = useFormatters();
   const [query, setQuery] = useState("");
-  const matchingItems = query
-    ? menuItems.filter((menuItem) => matchesSearch(listSearchTexts(menuItem), query))
-    : menuItems;
+  const matchingItems = searchMenuItems(menuItems, query);
 
   const renderRow = ({ item: { type, menuItem } }) =>
     type === "heading" ? (
