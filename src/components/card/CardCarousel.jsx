@@ -11,6 +11,9 @@ const CARD_GAP = spacing.md;
 /** Width that each card gives up so that the next one shows at the screen's edge. */
 const NEXT_CARD_INSET = spacing.lg;
 
+/** Cards further than this from the one in view are empty spacers. */
+const MAX_MOUNTED_DISTANCE = 2;
+
 /**
  * A horizontal swipe through `cards`. It runs through its parent's gutter to the screen's edges.
  * `onIndexChange` reports the index of the card in view.
@@ -50,14 +53,12 @@ const CardCarousel = ({ cards, owner, longPressAction, onIndexChange }) => {
         style={styles.scroller}
         contentContainerStyle={[styles.cards, { paddingRight: spacing.gutter + inset }]}
       >
-        {cards.map((card) => (
-          <MemberCard
-            key={card.id}
-            card={card}
-            owner={owner}
-            longPressAction={longPressAction}
-            style={{ width: cardWidth }}
-          />
+        {cards.map((card, index) => (
+          <View key={card.id} style={{ width: cardWidth }}>
+            {Math.abs(index - activeIndex) <= MAX_MOUNTED_DISTANCE && (
+              <MemberCard card={card} owner={owner} longPressAction={longPressAction} />
+            )}
+          </View>
         ))}
       </ScrollView>
       {hasSeveralCards && (

@@ -16,7 +16,7 @@ const LONG_PRESS_DELAY_MS = 400;
  * @param {{ displayName: string, phone?: string, photoUrl?: string }} props.owner
  * @param {{ label: string, run: () => void }} [props.longPressAction] Also an accessibility action.
  */
-const MemberCard = ({ card, owner, isInitiallyFlipped = false, longPressAction, style }) => {
+const MemberCard = ({ card, owner, isInitiallyFlipped = false, longPressAction }) => {
   const { t } = useTranslation();
   const { describeFront, describeBack } = useCardTexts();
   const [flipCount, setFlipCount] = useState(isInitiallyFlipped ? 1 : 0);
@@ -38,7 +38,7 @@ const MemberCard = ({ card, owner, isInitiallyFlipped = false, longPressAction, 
       delayLongPress={LONG_PRESS_DELAY_MS}
       onLongPress={handleLongPress}
       onPress={() => setFlipCount(flipCount + 1)}
-      style={[styles.card, style]}
+      style={styles.card}
     >
       <FlipView
         isFlipped={isFlipped}

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 import colors from "@assets/colors";
@@ -7,12 +8,12 @@ import spacing, { radii } from "@assets/spacing";
 const DOT_SIZE = 6;
 const ACTIVE_DOT_WIDTH = 18;
 
-const PageDot = ({ isActive }) => {
+const PageDot = memo(({ isActive }) => {
   const widthStyle = useAnimatedStyle(() => ({
     width: withTiming(isActive ? ACTIVE_DOT_WIDTH : DOT_SIZE, motion.quick),
   }));
   return <Animated.View style={[styles.dot, isActive && styles.activeDot, widthStyle]} />;
-};
+});
 
 const PageDots = ({ count, activeIndex, label }) => (
   <View accessible role="img" aria-label={label} style={styles.row}>

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import Minus from "lucide-react-native/icons/minus";
 import Plus from "lucide-react-native/icons/plus";
 import Trash from "lucide-react-native/icons/trash";
@@ -58,7 +59,7 @@ const BillLineRow = ({ line, pendingQty, onIncrease, onDecrease, onRemove }) => 
   );
 };
 
-export default BillLineRow;
+export default memo(BillLineRow);
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md, paddingVertical: spacing.md },

@@ -1,3 +1,4 @@
+import { useCallback } from "react";
 import { FlashList } from "@shopify/flash-list";
 import Martini from "lucide-react-native/icons/martini";
 import { useTranslation } from "react-i18next";
@@ -19,22 +20,29 @@ const BillLines = ({ reservation, edits, onOpenMenu }) => {
   const { formatMoney, translateField } = useFormatters();
   const removalSheet = useSheetState();
   const removedLine = removalSheet.subject;
+  const { enqueue } = edits;
 
   const getPendingQty = ({ lineId }) =>
     edits.pendingEdits
       .filter((edit) => edit.lineId === lineId)
       .reduce((sum, { qtyChange }) => sum + qtyChange, 0);
 
-  const increaseLine = ({ lineId, menuItemId }) =>
-    edits.enqueue({ functionName: "addBillLine", fields: { menuItemId }, lineId, qtyChange: 1 });
+  const increaseLine = useCallback(
+    ({ lineId, menuItemId }) =>
+      enqueue({ functionName: "addBillLine", fields: { menuItemId }, lineId, qtyChange: 1 }),
+    [enqueue],
+  );
 
-  const decreaseLine = ({ lineId }) =>
-    edits.enqueue({
-      functionName: "removeBillLine",
-      fields: { lineId, qty: 1 },
-      lineId,
-      qtyChange: -1,
-    });
+  const decreaseLine = useCallback(
+    ({ lineId }) =>
+      enqueue({
+        functionName: "removeBillLine",
+        fields: { lineId, qty: 1 },
+        lineId,
+        qtyChange: -1,
+      }),
+    [enqueue],
+  );
 
   const confirmRemoval = () => {
     // The button still takes taps while the sheet slides out.

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from "react";
+import { useCallback, useEffect, useEffectEvent, useState } from "react";
 import { nanoid } from "@reduxjs/toolkit";
 import * as billService from "@api/services/billService";
 import useServerAction from "@hooks/useServerAction";
@@ -46,10 +46,10 @@ const useBillEdits = (reservationId) => {
   }, [currentEdit]);
 
   /** @param {BillEdit} edit Its `id` keeps two equal taps from sharing a clientRequestId. */
-  const enqueue = (edit) => {
+  const enqueue = useCallback((edit) => {
     const queuedEdit = { ...edit, id: nanoid() };
     setPendingEdits((edits) => [...edits, queuedEdit]);
-  };
+  }, []);
 
   return {
     pendingEdits,

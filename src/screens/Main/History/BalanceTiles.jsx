@@ -1,4 +1,4 @@
-import { useEffect, useRef } from "react";
+import { memo, useEffect, useRef } from "react";
 import Check from "lucide-react-native/icons/check";
 import Lock from "lucide-react-native/icons/lock";
 import { useTranslation } from "react-i18next";
@@ -109,7 +109,7 @@ const BalanceTiles = ({ cards, selectedCardId, onSelect }) => {
   );
 };
 
-export default BalanceTiles;
+export default memo(BalanceTiles);
 
 const styles = StyleSheet.create({
   tile: {

@@ -53,7 +53,7 @@ const CardStack = ({ cards, openCardId, onOpenCard }) => {
             {index === openIndex ? (
               <MemberCard card={card} owner={owner} isInitiallyFlipped />
             ) : (
-              <StackedCard card={card} owner={owner} onPress={() => onOpenCard(card.id)} />
+              <StackedCard card={card} owner={owner} onOpen={onOpenCard} />
             )}
           </SpringLayer>
         ))}

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { maskCardNumber } from "@khazri/domain/cards";
@@ -15,7 +16,7 @@ import useFormatters from "@hooks/useFormatters";
 import { STRIP_HEIGHT } from "./getWalletLayout";
 
 /** A card in the stack. Its top strip, which the next card leaves uncovered, identifies it. */
-const StackedCard = ({ card, owner, onPress }) => {
+const StackedCard = ({ card, owner, onOpen }) => {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const { describeFront } = useCardTexts();
@@ -25,7 +26,7 @@ const StackedCard = ({ card, owner, onPress }) => {
     <Touchable
       label={describeFront(card)}
       accessibilityHint={t("cards.openHint")}
-      onPress={onPress}
+      onPress={() => onOpen(card.id)}
       style={styles.card}
     >
       <CardSurface card={card} style={styles.face}>
@@ -55,7 +56,7 @@ const StackedCard = ({ card, owner, onPress }) => {
   );
 };
 
-export default StackedCard;
+export default memo(StackedCard);
 
 const styles = StyleSheet.create({
   card: {
