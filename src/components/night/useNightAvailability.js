@@ -1,3 +1,4 @@
+import { useMemo } from "react";
 import { listBookableDates } from "@khazri/domain/bookingRules";
 import { listNights } from "@khazri/domain/nightAvailability";
 import { useTranslation } from "react-i18next";
@@ -21,17 +22,22 @@ const useNightAvailability = (settings, { partySize, ownHoldId, isPaused } = {})
   const { data: tables } = useResource("tables");
   const availability = useUpcomingAvailability({ isPaused });
 
-  const dates = listBookableDates({ settings, now, isAdmin });
-  const isLoaded = Boolean(tables && availability);
-  const nights = listNights({
-    businessDates: dates,
-    tables: tables ?? [],
-    availability: availability ?? [],
-    settings,
-    now,
-    partySize,
-    ownHoldId,
-  }).filter(({ state }) => isLoaded || state === "closed");
+  const dates = useMemo(
+    () => listBookableDates({ settings, now, isAdmin }),
+    [settings, now, isAdmin],
+  );
+  const nights = useMemo(() => {
+    const isLoaded = Boolean(tables && availability);
+    return listNights({
+      businessDates: dates,
+      tables: tables ?? [],
+      availability: availability ?? [],
+      settings,
+      now,
+      partySize,
+      ownHoldId,
+    }).filter(({ state }) => isLoaded || state === "closed");
+  }, [dates, tables, availability, settings, now, partySize, ownHoldId]);
 
   const marks = nights
     .filter(({ state }) => state !== "open")

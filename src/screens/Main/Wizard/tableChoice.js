@@ -28,7 +28,7 @@ export const describeTableChoice = ({ draft, club, tableHold, now, isAdmin }) =>
     getTableStatus({ table, availability: availabilityByTableId.get(table.id), now, ownHoldId });
 
   if (!draft.table) {
-    return { availability, ownHoldId, table: null, isLost: false, suggestions: [] };
+    return { availability, ownHoldId, table: null, isLost: false, listSuggestions: () => [] };
   }
   const liveTable = club.tables.find(({ id }) => id === draft.table.id);
   const table = liveTable ?? draft.table;
@@ -41,11 +41,13 @@ export const describeTableChoice = ({ draft, club, tableHold, now, isAdmin }) =>
     hall: club.halls.find(({ id }) => id === table.hallId) ?? { name: "" },
     status,
     isLost: wasRefused || !liveTable || getTableConflictError(status, isAdmin) !== null,
-    suggestions: suggestTables({
-      referenceTable: table,
-      freeTables: club.tables.filter((item) => getStatus(item) === "free"),
-      guests: draft.guests,
-      settings: club.settings,
-    }),
+    // Ranking every table is deferred to the few states that offer another one.
+    listSuggestions: () =>
+      suggestTables({
+        referenceTable: table,
+        freeTables: club.tables.filter((item) => getStatus(item) === "free"),
+        guests: draft.guests,
+        settings: club.settings,
+      }),
   };
 };

@@ -18,7 +18,9 @@ const TableSuggestions = ({ onPick }) => {
   const { formatPrice, translateField } = useFormatters();
   const { club, choice, dispatch } = useWizard();
 
-  if (choice.suggestions.length === 0) {
+  const suggestions = choice.listSuggestions();
+
+  if (suggestions.length === 0) {
     return (
       <>
         <Notice message={t("wizard.table.noneFits")} />
@@ -66,7 +68,7 @@ const TableSuggestions = ({ onPick }) => {
       <AppText role="heading" variant="overline" color="textMuted">
         {t("wizard.table.suggestions")}
       </AppText>
-      <View style={styles.row}>{choice.suggestions.map(renderTable)}</View>
+      <View style={styles.row}>{suggestions.map(renderTable)}</View>
     </View>
   );
 };

@@ -46,7 +46,7 @@ const TableStep = () => {
         availability={choice.availability}
         ownHoldId={choice.ownHoldId}
         selectedTableId={table?.id}
-        suggestedTableIds={choice.isLost ? choice.suggestions.map(({ id }) => id) : []}
+        suggestedTableIds={choice.isLost ? choice.listSuggestions().map(({ id }) => id) : []}
         isTableSelectable={(_table, status) => !getTableConflictError(status, isAdmin)}
         onTablePress={pickTable}
       />
