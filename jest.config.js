@@ -56,6 +56,11 @@ module.exports = {
       displayName: "server",
       testMatch: ["<rootDir>/tests/{rules,functions,scripts}/**/*.test.js"],
     },
-    { ...nodeProject, displayName: "e2e", testMatch: ["<rootDir>/tests/e2e/**/*.test.js"] },
+    {
+      ...nodeProject,
+      displayName: "e2e",
+      testEnvironment: "<rootDir>/tests/e2e/support/EndToEndEnvironment.js",
+      testMatch: ["<rootDir>/tests/e2e/**/*.test.js"],
+    },
   ],
 };

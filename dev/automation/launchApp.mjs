@@ -69,6 +69,7 @@ export const launchApp = async (
     disconnectBackend: () => proxy.setBackendState("unreachable"),
     stallBackend: () => proxy.setBackendState("stalled"),
     restoreBackend: () => proxy.setBackendState("reachable"),
+    interceptListeners: proxy.interceptListeners,
     dropNextResponse: proxy.dropNextResponse,
     delayNextResponse: proxy.delayNextResponse,
     moveToBackground: () => page.evaluate(pageScripts.setVisibilityState, "hidden"),

@@ -1,6 +1,9 @@
 import { once } from "node:events";
 import { createServer, request as sendRequest } from "node:http";
+import { Readable } from "node:stream";
+import { text } from "node:stream/consumers";
 import { HOST } from "../stack/settings.mjs";
+import { createListenerInterceptor } from "./createListenerInterceptor.mjs";
 
 /** Calls `onResponse` with the upstream response, and closes `response` if either side fails. */
 const forwardRequest = (request, response, onResponse) => {
@@ -9,6 +12,13 @@ const forwardRequest = (request, response, onResponse) => {
   upstreamRequest.on("error", () => response.destroy());
   response.on("close", () => upstreamRequest.destroy());
   request.pipe(upstreamRequest);
+};
+
+/** Returns a copy of `request` whose body is the result of `rewriteBody`. */
+const rewriteRequest = async (request, rewriteBody) => {
+  const body = rewriteBody(await text(request));
+  const headers = { ...request.headers, "content-length": Buffer.byteLength(body) };
+  return Object.assign(Readable.from(body), { url: request.url, method: request.method, headers });
 };
 
 const relayResponse = (upstreamResponse, response) => {
@@ -38,6 +48,7 @@ export const startNetworkProxy = async (ports) => {
   /** Replaces relayResponse for the next call of a function. */
   const responseHandlers = new Map();
   const calledFunctions = [];
+  const listenerInterceptor = createListenerInterceptor();
   let backendState = "reachable";
   let stalledHandlers = [];
 
@@ -68,10 +79,15 @@ export const startNetworkProxy = async (ports) => {
     const host = URL.parse(request.url)?.host;
     if (host === previewHost) {
       forwardRequest(request, response, (upstream) => relayResponse(upstream, response));
-    } else if (backendHosts.includes(host)) {
-      handleBackendRequest(request, response);
-    } else {
+    } else if (!backendHosts.includes(host)) {
       response.destroy();
+    } else if (listenerInterceptor.shouldRewrite(request)) {
+      rewriteRequest(request, listenerInterceptor.rewriteBody).then(
+        (rewrittenRequest) => handleBackendRequest(rewrittenRequest, response),
+        () => response.destroy(),
+      );
+    } else {
+      handleBackendRequest(request, response);
     }
   });
   await once(server.listen(0, HOST), "listening");
@@ -79,6 +95,7 @@ export const startNetworkProxy = async (ports) => {
   return {
     url: `http://${HOST}:${server.address().port}`,
     calledFunctions,
+    interceptListeners: listenerInterceptor.start,
 
     /** @param {"reachable" | "unreachable" | "stalled"} state */
     setBackendState: (state) => {

@@ -28,5 +28,8 @@ i18n.init({
   },
 });
 
+/** The first segment of every translation key. */
+export const MESSAGE_GROUPS = Object.keys(readMessages(LANGUAGES[0]));
+
 /** Returns the app's `t(key, values)` for `language`. */
 export const createTranslator = (language) => i18n.getFixedT(language);

@@ -4,6 +4,7 @@ import { launchBrowser } from "../automation/launchBrowser.mjs";
 import { runCommand } from "../stack/runCommand.mjs";
 import { getPortOffset, getPorts, TEST_PORT_OFFSET } from "../stack/settings.mjs";
 import { startStack } from "../stack/startStack.mjs";
+import { captureInParallel } from "./captureInParallel.mjs";
 import { loadScenes } from "./loadScenes.mjs";
 import { runScene } from "./runScene.mjs";
 
@@ -23,6 +24,7 @@ const VARIANTS = [
 const OPTIONS = {
   variant: { type: "string", multiple: true, default: VARIANTS.map(({ name }) => name) },
   "reuse-stack": { type: "boolean", default: false },
+  parallel: { type: "boolean", default: false },
 };
 
 await runCommand(async ({ onExit }) => {
@@ -34,6 +36,9 @@ await runCommand(async ({ onExit }) => {
   }
   if (variants.length === 0) {
     throw new Error(`--variant must be one of: ${OPTIONS.variant.default.join(", ")}`);
+  }
+  if (values.parallel) {
+    return captureInParallel({ variants, filters: positionals, onExit });
   }
 
   const browser = await launchBrowser();

@@ -1,15 +1,12 @@
 import path from "node:path";
+import { findTextDefects } from "../automation/findTextDefects.mjs";
 import { launchApp } from "../automation/launchApp.mjs";
 import { signIn } from "../automation/signIn.mjs";
 import { createTranslator } from "../automation/translations.mjs";
+import { waitForStableScreen } from "../automation/waitForStableScreen.mjs";
 
-/** Sheets and screens finish their entrance animations within this time. */
-const ANIMATION_DURATION_MS = 700;
-
-const captureScreen = async (page, filePath) => {
-  await page.waitForTimeout(ANIMATION_DURATION_MS);
-  await page.screenshot({ path: filePath });
-};
+/** Reduced motion skips entrance animations and stops the skeletons' pulse. */
+const APP_OPTIONS = { deviceScaleFactor: 2, reducedMotion: "reduce" };
 
 /** Runs `scene` on a new seed, in the language and viewport of `variant`. */
 export const runScene = async ({ scene, variant, browser, backend, ports }) => {
@@ -17,22 +14,29 @@ export const runScene = async ({ scene, variant, browser, backend, ports }) => {
   await backend.reset();
   await scene.prepare?.(backend);
 
-  const appOptions = { language, viewport, deviceScaleFactor: 2, ...scene.appOptions };
+  const appOptions = { ...APP_OPTIONS, language, viewport, ...scene.appOptions };
   const app = await launchApp(browser, ports, appOptions);
   const { page } = app;
-  const capture = (name) =>
-    captureScreen(page, path.join("screenshots", variant.name, `${name}.png`));
+  const t = createTranslator(language);
+  const textDefects = [];
+
+  const capture = async (name) => {
+    await waitForStableScreen({ page, t }, { isLoading: name.endsWith("-loading") });
+    await page.screenshot({ path: path.join("screenshots", variant.name, `${name}.png`) });
+    textDefects.push(...(await findTextDefects(page)).map((defect) => `${name}: ${defect}`));
+  };
 
   try {
     if (scene.username) {
       await signIn(page, scene.username);
     }
-    await scene.run({ ...backend, app, page, language, t: createTranslator(language), capture });
-    if (app.errors.length > 0) {
-      throw new Error(`The page reported errors:\n${[...new Set(app.errors)].join("\n")}`);
+    await scene.run({ ...backend, app, page, language, t, capture });
+    const defects = new Set([...app.errors, ...textDefects]);
+    if (defects.size > 0) {
+      throw new Error(`The scene has defects:\n${[...defects].join("\n")}`);
     }
   } catch (error) {
-    await captureScreen(page, path.join("test-results", variant.name, `${scene.id}.png`));
+    await page.screenshot({ path: path.join("test-results", variant.name, `${scene.id}.png`) });
     throw error;
   } finally {
     await app.close();

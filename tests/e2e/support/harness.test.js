@@ -38,11 +38,11 @@ test("a stalled request completes when the backend is restored", async () => {
   await expect(app.page.getByLabel("Phone or username")).toBeHidden();
 });
 
-test("a console error in the page is collected", async () => {
+test.each(["error", "warn"])("a console.%s in the page is collected", async (methodName) => {
   const app = await openApp();
 
-  await app.page.evaluate(() => console.error("Example error"));
+  await app.page.evaluate((name) => console[name]("Example message"), methodName);
 
   await waitUntil(() => app.errors.length > 0);
-  expect(app.errors.splice(0)).toEqual(["Example error"]);
+  expect(app.errors.splice(0)).toEqual(["Example message"]);
 });

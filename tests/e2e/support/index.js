@@ -42,10 +42,11 @@ const getScreenshotPath = (appIndex) => {
   return path.join(directory, `${testName}-${appIndex + 1}.png`);
 };
 
-/** Jest does not tell a hook whether the test failed, so every test's last screen is saved. */
 const closeApp = async (app, appIndex) => {
   try {
-    await app.page.screenshot({ path: getScreenshotPath(appIndex) });
+    if (globalThis.hasTestFailed || app.errors.length > 0) {
+      await app.page.screenshot({ path: getScreenshotPath(appIndex) });
+    }
   } finally {
     await app.close();
   }
@@ -66,7 +67,9 @@ afterEach(async () => {
   const pageErrors = apps.flatMap((app) => app.errors);
   await Promise.all(apps.map(closeApp));
   if (pageErrors.length > 0) {
-    throw new Error(`The page reported errors:\n\n${[...new Set(pageErrors)].join("\n\n")}`);
+    throw new Error(
+      `The page reported errors or warnings:\n\n${[...new Set(pageErrors)].join("\n\n")}`,
+    );
   }
 });
 
