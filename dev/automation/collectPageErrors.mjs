@@ -7,6 +7,8 @@ const IGNORED_MESSAGES = [
   /@firebase\/firestore/,
   // react-native-modal listens for Android's back button, which a browser does not have.
   /^BackHandler is not supported on web/,
+  // A browser has no native driver for the animations of react-native-modal and of the toasts.
+  /^Animated: `useNativeDriver` is not supported/,
   // Reanimated announces the setting in a development build.
   /^\[Reanimated\] Reduced motion setting is enabled/,
 ];

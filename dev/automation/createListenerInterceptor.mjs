@@ -1,7 +1,10 @@
 /** The app reads its connection status from this document's listener. */
 const CONNECTION_PROBE_PATH = "settings/venue";
-/** The security rules refuse every path that they do not list. */
-const REFUSED_PATH = "unlisted/document";
+/** Fails with FAILED_PRECONDITION. The app shows a reservation that the rules deny as "not found". */
+const INVALID_QUERY = {
+  from: [{ collectionId: "halls" }],
+  orderBy: [{ field: { fieldPath: "__name__" }, direction: "DESCENDING" }],
+};
 /** The SDK ignores the responses for a target ID that it did not allocate. */
 const TARGET_ID_OFFSET = 1000000;
 
@@ -25,7 +28,10 @@ export const createListenerInterceptor = () => {
       return target;
     }
     if (outcome === "refused") {
-      return { targetId, documents: { documents: [`${database}/documents/${REFUSED_PATH}`] } };
+      return {
+        targetId,
+        query: { parent: `${database}/documents`, structuredQuery: INVALID_QUERY },
+      };
     }
     stalledTargetIds.add(targetId);
     return { ...target, targetId: targetId + TARGET_ID_OFFSET };

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import colors, { getToneToken } from "@assets/colors";
 import spacing, { radii } from "@assets/spacing";
 import AppText from "./AppText";
@@ -7,8 +7,12 @@ import Glow from "./Glow";
 import Icon from "./Icon";
 import WindLines from "./WindLines";
 
+/** In a shorter window, the full layout would not fit between a header and a bottom bar. */
+const MIN_FULL_WINDOW_HEIGHT = 640;
+
 const LAYOUTS = {
   full: { diameter: 148, iconSize: 54, title: "heading", message: "body", button: "large" },
+  short: { diameter: 88, iconSize: 34, title: "heading", message: "small", button: "small" },
   compact: { diameter: 72, iconSize: 28, title: "bodyStrong", message: "small", button: "small" },
 };
 
@@ -25,11 +29,15 @@ const StateMessage = ({
   style,
   children,
 }) => {
-  const layout = isCompact ? LAYOUTS.compact : LAYOUTS.full;
+  const isWindowShort = useWindowDimensions().height < MIN_FULL_WINDOW_HEIGHT;
+  const fillingLayout = isWindowShort ? LAYOUTS.short : LAYOUTS.full;
+  const layout = isCompact ? LAYOUTS.compact : fillingLayout;
   const color = getToneToken(tone);
 
   return (
-    <View style={[styles.container, !isCompact && styles.full, style]}>
+    <View
+      style={[styles.container, !isCompact && (isWindowShort ? styles.short : styles.full), style]}
+    >
       {icon && (
         <View style={[styles.emblem, { width: layout.diameter, height: layout.diameter }]}>
           <Glow
@@ -80,6 +88,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xl,
   },
   full: { flexGrow: 1, gap: spacing.xl },
+  short: { flexGrow: 1, gap: spacing.lg, paddingVertical: spacing.sm },
   emblem: {
     alignItems: "center",
     justifyContent: "center",

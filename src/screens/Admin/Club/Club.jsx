@@ -7,20 +7,20 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 import { getBusinessDate } from "@khazri/domain/businessDate";
-import spacing, { radii } from "@assets/spacing";
+import spacing from "@assets/spacing";
 import AdminBadge from "@components/AdminBadge";
 import ListRow from "@components/ListRow";
 import OfflineNotice from "@components/OfflineNotice";
 import ResourceView from "@components/ResourceView";
 import Screen from "@components/Screen";
 import ScreenHeader from "@components/ScreenHeader";
-import Skeleton from "@components/Skeleton";
 import Surface from "@components/Surface";
 import useNow from "@hooks/useNow";
 import useResource from "@hooks/useResource";
 import routeNames from "@navigation/routeNames";
 import { selectIsManager } from "@redux/selectors";
 import BookingSwitch from "./BookingSwitch";
+import BookingSwitchSkeleton from "./BookingSwitchSkeleton";
 import ClubTile from "./ClubTile";
 
 const Club = ({ navigation }) => {
@@ -31,18 +31,12 @@ const Club = ({ navigation }) => {
   const { data: menuItems = [] } = useResource("menuItems");
   const soldOutCount = menuItems.filter(({ available }) => !available).length;
 
-  const skeleton = (
-    <View role="progressbar" aria-label={t("ui.loading")}>
-      <Skeleton height={128} radius={radii.card} />
-    </View>
-  );
-
   return (
     <Screen
       header={<ScreenHeader title={t("club.title")} right={<AdminBadge />} />}
       contentStyle={styles.content}
     >
-      <ResourceView resources={[settingsResource]} skeleton={skeleton} isCompact>
+      <ResourceView resources={[settingsResource]} skeleton={<BookingSwitchSkeleton />} isCompact>
         {(settings) => (
           <>
             <OfflineNotice />

@@ -38,7 +38,7 @@ const ClubMenu = ({ navigation }) => {
       footer={footer}
       contentStyle={styles.content}
     >
-      <ResourceView resources={[menuResource]} skeleton={<MenuSkeleton />} isCompact>
+      <ResourceView resources={[menuResource]} skeleton={<MenuSkeleton />}>
         {(menuItems) =>
           menuItems.length > 0 ? (
             <ClubMenuList menuItems={menuItems} isEditable={isManager} />

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import spacing, { radii, sizes } from "@assets/spacing";
 import MemberCardSkeleton from "@components/card/MemberCardSkeleton";
+import IdentitySkeleton from "@components/member/IdentitySkeleton";
 import MemberNotFound from "@components/member/MemberNotFound";
 import OfflineTag from "@components/OfflineTag";
 import ResourceView from "@components/ResourceView";
@@ -19,7 +20,7 @@ const MemberDetail = ({ route }) => {
 
   const skeleton = (
     <View style={styles.skeleton}>
-      <Skeleton height={72} radius={radii.card} />
+      <IdentitySkeleton avatarSize={64} />
       <Skeleton height={sizes.touchTarget} radius={radii.chip} />
       <MemberCardSkeleton />
     </View>

@@ -53,7 +53,7 @@ const Members = () => {
       }
     >
       <SearchField value={query} onChangeText={setQuery} placeholder={t("members.search")} />
-      <ResourceView resources={[search]} skeleton={<ListSkeleton rowCount={6} />} isCompact>
+      <ResourceView resources={[search]} skeleton={<ListSkeleton rowCount={6} />}>
         {(members) => (
           <FlashList
             data={members}

@@ -1,17 +1,17 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { getBusinessDate } from "@khazri/domain/businessDate";
-import spacing, { radii } from "@assets/spacing";
+import spacing from "@assets/spacing";
 import OfflineTag from "@components/OfflineTag";
 import ResourceView from "@components/ResourceView";
 import Screen from "@components/Screen";
 import ScreenHeader from "@components/ScreenHeader";
-import Skeleton from "@components/Skeleton";
 import useNow from "@hooks/useNow";
 import useResource from "@hooks/useResource";
 import NightStepper from "./NightStepper";
 import SummaryList from "./SummaryList";
+import SummarySkeleton from "./SummarySkeleton";
 
 const NightSummary = ({ route }) => {
   const { t } = useTranslation();
@@ -24,13 +24,6 @@ const NightSummary = ({ route }) => {
   // The night list can open the summary of a night that is still to come.
   const lastDate = route.params.businessDate > tonight ? route.params.businessDate : tonight;
 
-  const skeleton = (
-    <View role="progressbar" aria-label={t("ui.loading")} style={styles.content}>
-      <Skeleton height={300} radius={radii.card} />
-      <Skeleton height={68} radius={radii.card} />
-    </View>
-  );
-
   return (
     <Screen
       isScrollable={false}
@@ -38,7 +31,7 @@ const NightSummary = ({ route }) => {
       contentStyle={styles.content}
     >
       <NightStepper businessDate={businessDate} maxDate={lastDate} onChange={setBusinessDate} />
-      <ResourceView resources={resources} skeleton={skeleton} isCompact>
+      <ResourceView resources={resources} skeleton={<SummarySkeleton />}>
         {(reservations, transactions) => (
           <SummaryList
             businessDate={businessDate}

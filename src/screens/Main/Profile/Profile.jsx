@@ -2,14 +2,15 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 import { LANGUAGES } from "@khazri/domain/languages";
-import spacing, { radii } from "@assets/spacing";
+import spacing from "@assets/spacing";
 import AdminBadge from "@components/AdminBadge";
+import IdentitySkeleton from "@components/member/IdentitySkeleton";
 import OfflineTag from "@components/OfflineTag";
 import ResourceView from "@components/ResourceView";
 import Screen from "@components/Screen";
 import SectionHeader from "@components/SectionHeader";
 import SegmentedControl from "@components/SegmentedControl";
-import Skeleton from "@components/Skeleton";
+import Surface from "@components/Surface";
 import TabHeader from "@components/TabHeader";
 import useResource from "@hooks/useResource";
 import LANGUAGE_NAMES from "@i18n/languageNames";
@@ -45,9 +46,9 @@ const Profile = () => {
         resources={[profileResource]}
         isCompact
         skeleton={
-          <View role="progressbar" aria-label={t("ui.loading")}>
-            <Skeleton height={112} radius={radii.card} />
-          </View>
+          <Surface accessible role="progressbar" aria-label={t("ui.loading")}>
+            <IdentitySkeleton avatarSize={76} />
+          </Surface>
         }
       >
         {(profile) =>

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import colors from "@assets/colors";
 import spacing, { radii, sizes } from "@assets/spacing";
 import { RING_DIAMETER } from "@components/queue/QueueRing";
 import Skeleton from "@components/Skeleton";
@@ -15,12 +16,10 @@ const QueueSkeleton = () => {
     <QueueLayout>
       <View accessible role="progressbar" aria-label={t("ui.loading")} style={styles.skeleton}>
         <CenteredSection>
-          <Skeleton
-            width={RING_DIAMETER}
-            height={RING_DIAMETER}
-            radius={radii.pill}
-            style={styles.ring}
-          />
+          <View style={styles.ring}>
+            <Skeleton width={72} height={72} radius={radii.input} />
+            <Skeleton width={112} height={14} />
+          </View>
         </CenteredSection>
         <View style={styles.tiles}>
           <Skeleton width="48%" height={TILE_HEIGHT} radius={radii.card} />
@@ -36,6 +35,17 @@ export default QueueSkeleton;
 
 const styles = StyleSheet.create({
   skeleton: { flexGrow: 1, gap: spacing.lg },
-  ring: { alignSelf: "center" },
+  ring: {
+    width: RING_DIAMETER - 2 * spacing.lg,
+    aspectRatio: 1,
+    alignSelf: "center",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.md,
+    margin: spacing.lg,
+    borderRadius: radii.pill,
+    borderWidth: 10,
+    borderColor: colors.border,
+  },
   tiles: { flexDirection: "row", justifyContent: "space-between" },
 });

@@ -1,9 +1,11 @@
 import { useState } from "react";
 import WalletCards from "lucide-react-native/icons/wallet-cards";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
+import spacing from "@assets/spacing";
 import MemberCardSkeleton from "@components/card/MemberCardSkeleton";
 import IconButton from "@components/IconButton";
+import ListSkeleton from "@components/ListSkeleton";
 import OfflineTag from "@components/OfflineTag";
 import ResourceView from "@components/ResourceView";
 import Screen from "@components/Screen";
@@ -30,13 +32,22 @@ const Wallet = () => {
     </>
   );
 
+  const skeleton = (
+    <View style={styles.skeleton}>
+      <MemberCardSkeleton />
+      <View aria-hidden>
+        <ListSkeleton rowCount={3} />
+      </View>
+    </View>
+  );
+
   return (
     <Screen
       isScrollable={false}
       header={<ScreenHeader title={t("cards.wallet")} leading="close" right={headerActions} />}
       contentStyle={styles.content}
     >
-      <ResourceView resources={[memberCards]} skeleton={<MemberCardSkeleton />}>
+      <ResourceView resources={[memberCards]} skeleton={skeleton}>
         {(cards) =>
           cards.length === 0 ? (
             <StateMessage
@@ -58,4 +69,5 @@ export default Wallet;
 const styles = StyleSheet.create({
   // The stack runs under the home indicator and adds the bottom inset itself.
   content: { paddingBottom: 0 },
+  skeleton: { gap: spacing.xl },
 });
