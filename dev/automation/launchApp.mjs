@@ -63,6 +63,8 @@ export const launchApp = async (
     page,
     errors,
     calledFunctions: proxy.calledFunctions,
+    backendTraffic: proxy.backendTraffic,
+    setBackendLatency: proxy.setLatency,
     relaunch: load,
     goOffline: () => setOnline(false),
     goOnline: () => setOnline(true),

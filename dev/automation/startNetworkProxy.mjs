@@ -1,4 +1,4 @@
-import { once } from "node:events";
+import { EventEmitter, once } from "node:events";
 import { createServer, request as sendRequest } from "node:http";
 import { Readable } from "node:stream";
 import { text } from "node:stream/consumers";
@@ -49,7 +49,9 @@ export const startNetworkProxy = async (ports) => {
   const responseHandlers = new Map();
   const calledFunctions = [];
   const listenerInterceptor = createListenerInterceptor();
+  const backendTraffic = new EventEmitter();
   let backendState = "reachable";
+  let latencyMs = 0;
   let stalledHandlers = [];
 
   const handleBackendRequest = (request, response) => {
@@ -72,7 +74,11 @@ export const startNetworkProxy = async (ports) => {
 
     openBackendResponses.add(response);
     response.on("close", () => openBackendResponses.delete(response));
-    forwardRequest(request, response, (upstream) => sendResponse(upstream, response));
+    backendTraffic.emit("request", request);
+    forwardRequest(request, response, (upstream) => {
+      backendTraffic.emit("response", upstream);
+      sendResponse(upstream, response);
+    });
   };
 
   const server = createServer((request, response) => {
@@ -86,6 +92,8 @@ export const startNetworkProxy = async (ports) => {
         (rewrittenRequest) => handleBackendRequest(rewrittenRequest, response),
         () => response.destroy(),
       );
+    } else if (latencyMs > 0) {
+      setTimeout(() => response.destroyed || handleBackendRequest(request, response), latencyMs);
     } else {
       handleBackendRequest(request, response);
     }
@@ -96,6 +104,13 @@ export const startNetworkProxy = async (ports) => {
     url: `http://${HOST}:${server.address().port}`,
     calledFunctions,
     interceptListeners: listenerInterceptor.start,
+    /** Emits "request" and "response" with the stream of each backend message. */
+    backendTraffic,
+
+    /** Adds `delayMs` to the round trip of every backend request. */
+    setLatency: (delayMs) => {
+      latencyMs = delayMs;
+    },
 
     /** @param {"reachable" | "unreachable" | "stalled"} state */
     setBackendState: (state) => {

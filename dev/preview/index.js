@@ -1,33 +1,14 @@
 /* eslint-env browser */
-import { browserLocalPersistence } from "firebase/auth";
 import { AppRegistry } from "react-native";
-import createFirestorePushGateway from "@api/createFirestorePushGateway";
 import App from "../../App";
 import { name as appName } from "../../app.json";
-import { createFakeAdapters } from "../fakes/createFakeAdapters";
-import { createFakePushGateway } from "../fakes/createFakePushGateway";
-import firebaseConfig from "../firebaseConfig.json";
-import { createBannerNotifier } from "./createBannerNotifier";
-import { fileImagePicker } from "./fileImagePicker";
-
-const adapters = createFakeAdapters({
-  authPersistence: browserLocalPersistence,
-  imagePicker: fileImagePicker,
-  notifier: createBannerNotifier(),
-  pushGateway: createFakePushGateway(createFirestorePushGateway()),
-});
-
-/** A phone has its fonts before the first layout, so the preview loads them first too. */
-const loadFonts = () => Promise.all(Array.from(document.fonts, (font) => font.load()));
+import { loadAppProps } from "./loadAppProps";
 
 const startApp = async () => {
-  const [emulatorsResponse] = await Promise.all([fetch("/emulators.json"), loadFonts()]);
+  const initialProps = await loadAppProps();
   AppRegistry.registerComponent(appName, () => App);
-  AppRegistry.runApplication(appName, {
-    rootTag: document.getElementById("root"),
-    initialProps: { adapters, firebaseConfig, emulators: await emulatorsResponse.json() },
-  });
-  window.khazriFakes = adapters;
+  AppRegistry.runApplication(appName, { rootTag: document.getElementById("root"), initialProps });
+  window.khazriFakes = initialProps.adapters;
 };
 
 startApp();

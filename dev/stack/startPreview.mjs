@@ -6,7 +6,7 @@ import { stripVTControlCharacters } from "node:util";
 import Metro from "metro";
 import { getPreviewUrl, HOST } from "./settings.mjs";
 
-const BUNDLE_PATH = "/dev/preview/index.bundle";
+const BUNDLE_URL = "/dev/preview/index.bundle?platform=web";
 const FONTS_DIRECTORY = "src/assets/fonts";
 
 /** Each font file is named after its PostScript name, which is the app's `fontFamily`. */
@@ -51,8 +51,11 @@ const errorReporter = {
   },
 };
 
-/** Serves the browser preview. Resolves after the first build, with whether it succeeded. */
-export const startPreview = async ({ ports, shouldWatch, onExit }) => {
+/**
+ * Serves the browser preview. Resolves after the first build, with whether it succeeded.
+ * `bundleUrl` is the Metro URL of the bundle that the page receives.
+ */
+export const startPreview = async ({ ports, bundleUrl = BUNDLE_URL, shouldWatch, onExit }) => {
   const config = await Metro.loadConfig({ config: path.resolve("dev/metro.config.js") });
   const metro = await Metro.createConnectMiddleware(
     { ...config, reporter: errorReporter },
@@ -61,6 +64,9 @@ export const startPreview = async ({ ports, shouldWatch, onExit }) => {
   onExit(() => metro.end());
 
   const server = createServer((request, response) => {
+    if (request.url === BUNDLE_URL) {
+      request.url = bundleUrl;
+    }
     const [pathname] = request.url.split("?");
     if (isMetroPath(pathname)) {
       metro.middleware(request, response, () => response.writeHead(404).end());
@@ -71,7 +77,7 @@ export const startPreview = async ({ ports, shouldWatch, onExit }) => {
   });
   await once(server.listen(ports.previewPort, HOST), "listening");
 
-  const response = await fetch(`${getPreviewUrl(ports)}${BUNDLE_PATH}?platform=web`);
+  const response = await fetch(getPreviewUrl(ports) + BUNDLE_URL);
   await response.body.cancel();
   return response.ok;
 };

@@ -11,6 +11,7 @@ export const startStack = async ({
   ports,
   hasApp = true,
   hasFunctions = hasApp,
+  bundleUrl,
   shouldWatch = false,
   onExit,
 }) => {
@@ -20,7 +21,7 @@ export const startStack = async ({
   console.log(`Starting the Firebase emulators${hasApp ? " and building the preview" : ""}…`);
   const [emulators, isPreviewBuilt] = await Promise.all([
     startEmulators({ ports, hasFunctions, onExit }),
-    hasApp && startPreview({ ports, shouldWatch, onExit }),
+    hasApp && startPreview({ ports, bundleUrl, shouldWatch, onExit }),
   ]);
   if (hasApp && !isPreviewBuilt && !shouldWatch) {
     throw new Error("Stopping, because the preview has no bundle.");
