@@ -1,5 +1,6 @@
 import { setTimeout as delay } from "node:timers/promises";
 import { GrpcStatus } from "firebase-admin/firestore";
+import { getBatchedReader } from "./batchedReader.js";
 import { coreRefusals } from "./coreRefusals.js";
 
 const MAX_ATTEMPT_COUNT = 12;
@@ -54,10 +55,13 @@ export const deleteIfUnchanged = (writer, snapshot) =>
  * transaction it takes no read locks, so `addWrites` must write with preconditions. The first
  * attempt's `reader` answers from the operation's prefetched documents.
  */
-export const runConditionalBatch = ({ database, prefetchedReader = database }, addWrites) =>
-  retryOnConflict(async (attemptIndex) => {
+export const runConditionalBatch = ({ database, prefetchedReader }, addWrites) => {
+  const batchedReader = getBatchedReader(database);
+  const firstReader = prefetchedReader ?? batchedReader;
+  return retryOnConflict(async (attemptIndex) => {
     const batch = database.batch();
-    const result = await addWrites(batch, attemptIndex === 0 ? prefetchedReader : database);
+    const result = await addWrites(batch, attemptIndex === 0 ? firstReader : batchedReader);
     await batch.commit();
     return result;
   });
+};

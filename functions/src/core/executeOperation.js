@@ -1,6 +1,7 @@
 import { DEFAULT_LANGUAGE, LANGUAGES } from "@khazri/domain/languages";
 import { HttpsError } from "firebase-functions/https";
 import * as v from "valibot";
+import { getBatchedReader } from "./batchedReader.js";
 import { authorizeCaller } from "./callerGuard.js";
 import { coreRefusals } from "./coreRefusals.js";
 import { parseSnapshot } from "./documents.js";
@@ -50,7 +51,10 @@ const loadCaller = async ({ access, listPrefetchReferences }, parseResult, token
     parseResult.success && listPrefetchReferences
       ? listPrefetchReferences(parseResult.output, { database, callerId: token.uid })
       : [];
-  const prefetchedReader = await createPrefetchedReader(database, [userReference, ...references]);
+  const prefetchedReader = await createPrefetchedReader(getBatchedReader(database), [
+    userReference,
+    ...references,
+  ]);
   const [userSnapshot] = await prefetchedReader.getAll(userReference);
   return { caller: authorizeCaller(access, parseSnapshot(userSnapshot), token), prefetchedReader };
 };

@@ -15,7 +15,8 @@ import {
 } from "@khazri/domain/reservationSchemas";
 import * as v from "valibot";
 import { getCardReference } from "../cards/cardDocuments.js";
-import { runConditionalBatch, writeIfUnchanged } from "../core/conflicts.js";
+import { writeIfUnchanged } from "../core/conflicts.js";
+import { runContendedBatch } from "../core/contendedBatch.js";
 import { coreRefusals } from "../core/coreRefusals.js";
 import { deriveId, getSettingsReference, parseSettings } from "../core/documents.js";
 import { readBookingParty } from "./bookingParty.js";
@@ -60,11 +61,14 @@ const schema = v.pipe(
   ),
 );
 
+const getBookingLockReference = (database, { tableId, startAt }) =>
+  getAvailabilityReference(database, { businessDate: getBusinessDate(startAt), tableId });
+
 const listBookingReferences = ({ clientRequestId, tableId, startAt }, { database, callerId }) => [
   getReservationReference(database, deriveId(callerId, clientRequestId)),
   getSettingsReference(database),
   getTableReference(database, tableId),
-  getAvailabilityReference(database, { businessDate: getBusinessDate(startAt), tableId }),
+  getBookingLockReference(database, { tableId, startAt }),
   getGuestBookingsReference(database, callerId),
 ];
 
@@ -163,5 +167,7 @@ export const createReservation = {
   schema,
   listPrefetchReferences,
   handler: (input, context) =>
-    runConditionalBatch(context, (batch, reader) => addBooking(reader, batch, input, context)),
+    runContendedBatch(context, getBookingLockReference(context.database, input), (batch, reader) =>
+      addBooking(reader, batch, input, context),
+    ),
 };

@@ -4,6 +4,7 @@ import { businessDateSchema, idSchema } from "@khazri/domain/fieldSchemas";
 import { getTableStatus, HOLD_DURATION_MS } from "@khazri/domain/tableStatus";
 import * as v from "valibot";
 import { deleteIfUnchanged, runConditionalBatch, writeIfUnchanged } from "../core/conflicts.js";
+import { runContendedBatch } from "../core/contendedBatch.js";
 import { getSettingsReference, parseSettings, parseSnapshot } from "../core/documents.js";
 import {
   assertBelowTableLimit,
@@ -91,7 +92,9 @@ export const holdTable = {
   schema: v.object({ tableId: idSchema, businessDate: businessDateSchema }),
   listPrefetchReferences: listHoldReferences,
   handler: (input, context) =>
-    runConditionalBatch(context, (batch, reader) => addHold(reader, batch, input, context)),
+    runContendedBatch(context, getAvailabilityReference(context.database, input), (batch, reader) =>
+      addHold(reader, batch, input, context),
+    ),
 };
 
 /** A `holdId` is public in `tableAvailability`, so only the caller's own record authorizes. */

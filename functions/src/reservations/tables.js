@@ -1,4 +1,5 @@
 import { MINUTE_MS } from "@khazri/domain/businessDate";
+import { getBatchedReader } from "../core/batchedReader.js";
 import { parseSnapshot } from "../core/documents.js";
 import { reservationRefusals } from "./reservationRefusals.js";
 
@@ -25,7 +26,7 @@ const readHallName = async (database, hallId) => {
   if (cache.get(hallId)?.expiresAt > Date.now()) {
     return cache.get(hallId).hall;
   }
-  const snapshot = await database.doc(`halls/${hallId}`).get();
+  const [snapshot] = await getBatchedReader(database).getAll(database.doc(`halls/${hallId}`));
   const hall = {
     name: snapshot.get("name") ?? "",
     translations: snapshot.get("translations") ?? {},
