@@ -71,6 +71,8 @@ export const createBackendDriver = (ports) => {
       await backend.reset();
       await clearSavedLanguages();
     },
+    callFunction,
+    createIdToken,
     findDocuments,
     updateSettings,
     readDocument: (documentPath) => readDocument(database.doc(documentPath)),
