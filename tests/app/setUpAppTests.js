@@ -1,5 +1,6 @@
 import "@shopify/flash-list/jestSetup";
 import i18n from "@i18n/i18n";
+import "./failOnConsoleOutput";
 import { NOW } from "./support/builders";
 
 // The two ways in which a screen reaches the server; see support/mockFunctions.js.

@@ -13,3 +13,4 @@ jest.mock("@react-native-community/netinfo", () =>
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest"),
 );
+jest.mock("react-native/Libraries/Modal/Modal", () => require("./support/MockModal"));

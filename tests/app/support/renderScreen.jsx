@@ -1,6 +1,6 @@
 import { createNavigationContainerRef, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { act, render, userEvent } from "@testing-library/react-native";
+import { act, userEvent } from "@testing-library/react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { Provider } from "react-redux";
 import ToastHost from "@components/ToastHost";
@@ -8,6 +8,7 @@ import AdaptersContext from "@context/AdaptersContext";
 import routeNames from "@navigation/routeNames";
 import { createFakeAdapters } from "../../../dev/fakes/createFakeAdapters";
 import { createResourceAction, createTestStore } from "./createTestStore";
+import { renderWithTextCheck } from "./renderWithTextCheck";
 
 export { FAILED, LOADING } from "./createTestStore";
 
@@ -27,7 +28,7 @@ export const renderScreen = async (
   const navigation = createNavigationContainerRef();
   const initialState = { index: 1, routes: [{ name: "Previous" }, { name: "Subject", params }] };
 
-  render(
+  renderWithTextCheck(
     <GestureHandlerRootView>
       <AdaptersContext value={adapters}>
         <Provider store={testStore}>
