@@ -14,6 +14,7 @@ const DiscardSheet = ({ guard, title, message }) => {
       isDestructive
       onConfirm={guard.discardInput}
       onClose={guard.keepEditing}
+      onHidden={guard.leaveIfDiscarded}
     />
   );
 };

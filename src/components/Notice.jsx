@@ -1,4 +1,5 @@
-import { StyleSheet, View } from "react-native";
+import { useEffect } from "react";
+import { AccessibilityInfo, Platform, StyleSheet, View } from "react-native";
 import colors, { getTint, getToneToken } from "@assets/colors";
 import spacing, { radii } from "@assets/spacing";
 import AppText from "./AppText";
@@ -18,6 +19,14 @@ const Notice = ({
   style,
 }) => {
   const color = getToneToken(tone);
+  const errorText = tone === "danger" && typeof message === "string" ? message : null;
+
+  // iOS ignores aria-live.
+  useEffect(() => {
+    if (errorText && Platform.OS === "ios") {
+      AccessibilityInfo.announceForAccessibilityWithOptions(errorText, { queue: true });
+    }
+  }, [errorText]);
 
   return (
     <View

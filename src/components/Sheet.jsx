@@ -1,6 +1,6 @@
 import X from "lucide-react-native/icons/x";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { Platform, ScrollView, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Modal from "react-native-modal";
 import { useReducedMotion } from "react-native-reanimated";
@@ -49,6 +49,9 @@ const Sheet = ({
     }
   };
 
+  // On iOS, onModalHide precedes the native dismissal, during which nothing else can be presented.
+  const hiddenHandler = Platform.OS === "ios" ? { onDismiss: onHidden } : { onModalHide: onHidden };
+
   return (
     <Modal
       isVisible={isVisible}
@@ -64,12 +67,13 @@ const Sheet = ({
       statusBarTranslucent
       navigationBarTranslucent
       onBackButtonPress={requestClose}
-      onModalHide={onHidden}
+      {...hiddenHandler}
       style={styles.modal}
     >
       <KeyboardAvoidingView
         behavior="padding"
-        pointerEvents="box-none"
+        // A second tap while the sheet slides out must not repeat its action.
+        pointerEvents={isVisible ? "box-none" : "none"}
         style={[styles.container, { paddingTop: insets.top + spacing.md }]}
       >
         <View

@@ -64,6 +64,8 @@ const TextField = ({
           multiline={multiline}
           secureTextEntry={isSecure && !isRevealed}
           {...(isSecure && { autoCapitalize: "none", autoCorrect: false })}
+          // The keyboard stays open while the focus moves to the next field.
+          submitBehavior={inputProps.enterKeyHint === "next" ? "submit" : undefined}
           keyboardAppearance="dark"
           maxFontSizeMultiplier={maxFontScales.text}
           placeholderTextColor={colors.textMuted}

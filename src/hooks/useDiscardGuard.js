@@ -12,7 +12,9 @@ const BACK_ACTION_TYPES = ["GO_BACK", "POP"];
 const useDiscardGuard = (hasUnsavedInput, { onBack } = {}) => {
   const navigation = useNavigation();
   const isLeavingAllowed = useRef(false);
-  const [blockedAction, setBlockedAction] = useState(null);
+  const blockedAction = useRef(null);
+  const isDiscarded = useRef(false);
+  const [isAsking, setIsAsking] = useState(false);
 
   usePreventRemove(hasUnsavedInput || Boolean(onBack), ({ data: { action } }) => {
     if (isLeavingAllowed.current) {
@@ -20,22 +22,30 @@ const useDiscardGuard = (hasUnsavedInput, { onBack } = {}) => {
     } else if (onBack && BACK_ACTION_TYPES.includes(action.type)) {
       onBack();
     } else if (hasUnsavedInput) {
-      setBlockedAction(action);
+      blockedAction.current = action;
+      isDiscarded.current = false;
+      setIsAsking(true);
     } else {
       navigation.dispatch(action);
     }
   });
 
   return {
-    isAsking: blockedAction !== null,
+    isAsking,
     allowLeaving: () => {
       isLeavingAllowed.current = true;
     },
     discardInput: () => {
-      setBlockedAction(null);
-      navigation.dispatch(blockedAction);
+      isDiscarded.current = true;
+      setIsAsking(false);
     },
-    keepEditing: () => setBlockedAction(null),
+    keepEditing: () => setIsAsking(false),
+    /** The sheet's `onHidden`: iOS must not close a screen that still presents a modal. */
+    leaveIfDiscarded: () => {
+      if (isDiscarded.current) {
+        navigation.dispatch(blockedAction.current);
+      }
+    },
   };
 };
 

@@ -3,6 +3,8 @@ import GuestTabs from "./GuestTabs";
 import routeNames from "./routeNames";
 
 const FROM_BOTTOM = { animation: "slide_from_bottom" };
+/** Since iOS 26 a swipe anywhere goes back, which would take the drags of a zoomed floor plan. */
+const EDGE_SWIPE_ONLY = { fullScreenGestureEnabled: false };
 
 const entryCodeRoute = {
   name: routeNames.entryCode,
@@ -31,7 +33,11 @@ export const MEMBER_ROUTES = [
   { name: routeNames.reservationDetail, component: screens.ReservationDetail },
   { name: routeNames.venue, component: screens.Venue },
   { name: routeNames.wallet, component: screens.Wallet, options: FROM_BOTTOM },
-  { name: routeNames.wizard, component: screens.Wizard, options: FROM_BOTTOM },
+  {
+    name: routeNames.wizard,
+    component: screens.Wizard,
+    options: { ...FROM_BOTTOM, ...EDGE_SWIPE_ONLY },
+  },
 ];
 
 export const ADMIN_ROUTES = [
@@ -49,6 +55,6 @@ export const ADMIN_ROUTES = [
   { name: routeNames.members, component: screens.Members },
   { name: routeNames.menuItemForm, component: screens.MenuItemForm },
   { name: routeNames.night, component: screens.Night },
-  { name: routeNames.nightMap, component: screens.NightMap },
+  { name: routeNames.nightMap, component: screens.NightMap, options: EDGE_SWIPE_ONLY },
   { name: routeNames.nightSummary, component: screens.NightSummary },
 ];

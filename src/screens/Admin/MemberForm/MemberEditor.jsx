@@ -82,7 +82,6 @@ const MemberEditor = ({ title, submitLabel, member, saveMember, onSaved, childre
         icon={UserRound}
         autoCapitalize="words"
         enterKeyHint="next"
-        submitBehavior="submit"
         onSubmitEditing={() => form.setFocus("phone")}
       />
       <FormTextField

@@ -34,7 +34,6 @@ const LoginForm = () => {
         autoCorrect={false}
         autoComplete="username"
         enterKeyHint="next"
-        submitBehavior="submit"
         onChange={signInAction.clearError}
         onSubmitEditing={() => form.setFocus("password")}
       />

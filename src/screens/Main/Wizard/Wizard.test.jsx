@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { Linking } from "react-native";
 import { connectionEstablished, connectionLost } from "@redux/slices/connectionSlice";
 import { buildSettings } from "@tests/app/support/builders";
@@ -120,6 +120,6 @@ describe("going back", () => {
     expect(getCurrentRoute().name).toBe("Subject");
 
     await press("Leave");
-    expect(getCurrentRoute().name).toBe("Previous");
+    await waitFor(() => expect(getCurrentRoute().name).toBe("Previous"));
   });
 });

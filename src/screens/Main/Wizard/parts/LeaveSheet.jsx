@@ -16,6 +16,7 @@ const LeaveSheet = () => {
       cancelLabel={t("wizard.leave.cancel")}
       isDestructive={!isLocked}
       onConfirm={guard.discardInput}
+      onHidden={guard.leaveIfDiscarded}
       onClose={guard.keepEditing}
     />
   );

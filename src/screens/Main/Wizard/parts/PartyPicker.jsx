@@ -34,7 +34,6 @@ const PartyPicker = () => {
             autoCorrect={false}
             autoComplete="off"
             enterKeyHint="next"
-            submitBehavior="submit"
             onSubmitEditing={() => nonMemberForm.setFocus("guestPhone")}
           />
           <FormTextField
