@@ -63,6 +63,7 @@ export const {
   replaceCard,
   reportCrash,
   resetMemberPassword,
+  resolveTransaction,
   reverseTopUp,
   saveMenuItem,
   seatWalkIn,

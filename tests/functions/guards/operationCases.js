@@ -62,6 +62,7 @@ const buildOperationCases = ({ pendingId, seatedId, holdId, queueEntryId, topUpI
   replaceCard: ["admin", { clientRequestId, memberCardId, cardNumber: "9940555500001111" }],
   setCardBlocked: ["admin", { memberCardId, blocked: true }],
   chargeCard: ["admin", { clientRequestId, memberCardId, amount: 100, description: "Bar" }],
+  resolveTransaction: ["admin", { clientRequestId }],
   confirmReservation: ["admin", { reservationId: pendingId }],
   moveReservation: ["admin", { reservationId: pendingId, tableId: "T3" }],
   seatWalkIn: ["admin", { clientRequestId, tableId: "T3", guests: 2, ...party }],
