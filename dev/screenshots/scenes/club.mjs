@@ -13,7 +13,7 @@ export default [
     name: "tools",
     username: "manager",
     prepare: ({ updateSettings }) =>
-      updateSettings({ closedDates: [8, 9].map((offset) => getNightDate(Date.now(), offset)) }),
+      updateSettings({ closedDates: [3, 9].map((offset) => getNightDate(Date.now(), offset)) }),
     run: async (context) => {
       const { page, t, capture } = context;
       await openAdminSection(context, "club");

@@ -10,6 +10,7 @@ import CalendarSheet from "@components/CalendarSheet";
 import Chip from "@components/Chip";
 import SectionHeader from "@components/SectionHeader";
 import useFormatters from "@hooks/useFormatters";
+import RemainingReservationsNotice from "./RemainingReservationsNotice";
 
 const ClosedDatesField = ({ form, tonight }) => {
   const { t } = useTranslation();
@@ -27,22 +28,29 @@ const ClosedDatesField = ({ form, tonight }) => {
         actionIcon={Plus}
         onAction={() => setIsPicking(true)}
       />
-      {closedDates.length > 0 && (
-        <View style={styles.dates}>
-          {closedDates.map((date) => (
-            <Chip
-              key={date}
-              icon={X}
-              label={formatNight(date)}
-              aria-label={t("club.reopenDate", { date: formatNight(date) })}
-              onPress={() => field.onChange(closedDates.filter((otherDate) => otherDate !== date))}
-            />
-          ))}
-        </View>
-      )}
-      <AppText variant="small" color="textMuted">
-        {t("club.closedDatesHint")}
-      </AppText>
+      <View style={styles.content}>
+        {closedDates.map((date) => (
+          <RemainingReservationsNotice key={date} closedDate={date} />
+        ))}
+        {closedDates.length > 0 && (
+          <View style={styles.dates}>
+            {closedDates.map((date) => (
+              <Chip
+                key={date}
+                icon={X}
+                label={formatNight(date)}
+                aria-label={t("club.reopenDate", { date: formatNight(date) })}
+                onPress={() =>
+                  field.onChange(closedDates.filter((otherDate) => otherDate !== date))
+                }
+              />
+            ))}
+          </View>
+        )}
+        <AppText variant="small" color="textMuted">
+          {t("club.closedDatesHint")}
+        </AppText>
+      </View>
       <CalendarSheet
         isVisible={isPicking}
         title={t("club.closedDates")}
@@ -58,5 +66,6 @@ const ClosedDatesField = ({ form, tonight }) => {
 export default ClosedDatesField;
 
 const styles = StyleSheet.create({
-  dates: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm, marginBottom: spacing.md },
+  content: { gap: spacing.md },
+  dates: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
 });

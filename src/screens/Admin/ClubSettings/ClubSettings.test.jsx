@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { getResourceKey } from "@redux/resourceKey";
 import { buildManagerProfile, buildSettings } from "@tests/app/support/builders";
 import { mockFunctions } from "@tests/app/support/mockFunctions";
 import { advanceTime, FAILED, LOADING, renderScreen } from "@tests/app/support/renderScreen";
@@ -75,6 +76,20 @@ test("closes a night", async () => {
   await pressButton(/23 Jan/);
   await advanceTime(1000);
   expect(await saveSettings()).toEqual({ closedDates: ["2027-01-23"] });
+});
+
+test("says how many reservations stay on a night that is being closed", async () => {
+  const { pressButton, deliverResource } = await renderSettings();
+  await deliverResource(getResourceKey("upcomingAvailability", { firstDate: "2027-01-16" }), [
+    { id: "2027-01-22_T1", businessDate: "2027-01-22", status: "reserved" },
+    { id: "2027-01-23_T1", businessDate: "2027-01-23", status: "reserved" },
+    { id: "2027-01-23_T2", businessDate: "2027-01-23", status: "reserved" },
+    { id: "2027-01-23_T3", businessDate: "2027-01-23", status: "unavailable" },
+  ]);
+  await pressButton("Add a date");
+  await pressButton(/23 Jan/);
+  await advanceTime(1000);
+  expect(screen.getByText("Sat 23 Jan has 2 reservations")).toBeOnTheScreen();
 });
 
 test("reopens a night and drops the past ones", async () => {

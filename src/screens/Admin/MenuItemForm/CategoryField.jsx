@@ -9,11 +9,17 @@ import SectionHeader from "@components/SectionHeader";
 import useFormatters from "@hooks/useFormatters";
 import TranslatedFields from "./TranslatedFields";
 
+/** Choosing a category also presets the icon of its first item. */
 const CategoryField = ({ form, menuItems }) => {
   const { t } = useTranslation();
   const { translateField } = useFormatters();
   const { field } = useController({ control: form.control, name: "category" });
   const isNew = field.value === null;
+
+  const selectCategory = ({ name, items }) => {
+    field.onChange(name);
+    form.setValue("icon", items[0].icon, { shouldDirty: true });
+  };
 
   return (
     <View>
@@ -25,7 +31,7 @@ const CategoryField = ({ form, menuItems }) => {
               key={name}
               label={translateField(items[0], "category")}
               isSelected={name === field.value}
-              onPress={() => field.onChange(name)}
+              onPress={() => selectCategory({ name, items })}
             />
           ))}
           <Chip

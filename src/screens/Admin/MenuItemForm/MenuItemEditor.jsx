@@ -32,11 +32,15 @@ const MenuItemEditor = ({ title, menuItemId, menuItems }) => {
     toFormValues({ menuItem, menuItems, formatMoneyInput }),
   );
   const { field: available } = useController({ control: form.control, name: "available" });
-  const { isDirty } = form.formState;
+  const { isDirty, dirtyFields } = form.formState;
   const guard = useDiscardGuard(isDirty);
 
   const submitForm = form.handleSubmit(async (values) => {
     const fields = toMenuItemFields(values, { menuItem, menuItems });
+    // The bar may have marked the item sold out since the form opened.
+    if (menuItem && !dirtyFields.available) {
+      fields.available = menuItem.available;
+    }
     if ((await saveAction.run({ menuItemId, ...fields })).isSuccess) {
       presentToast({ message: t("club.itemSaved") });
       guard.allowLeaving();
@@ -61,12 +65,15 @@ const MenuItemEditor = ({ title, menuItemId, menuItems }) => {
           {t("club.itemNameHint")}
         </AppText>
       </View>
-      <MoneyField
-        form={form}
-        name="price"
-        label={t("club.price")}
-        hint={menuItem && t("club.priceHint")}
-      />
+      <View>
+        <SectionHeader variant="overline" title={t("club.price")} />
+        <MoneyField
+          form={form}
+          name="price"
+          aria-label={t("club.price")}
+          hint={menuItem && t("club.priceHint")}
+        />
+      </View>
       <Surface isList>
         <ToggleRow
           label={t("club.available")}

@@ -8,7 +8,7 @@ const MENU = [buildMenuItem({ translations: { ru: { name: "Просекко", ca
 
 const renderForm = async (menuItems, { isRestricted, ...options } = {}) => {
   const { saveMenuItem } = mockFunctions({ saveMenuItem: () => ({}) });
-  const { user } = await renderScreen(MenuItemForm, {
+  const { user, deliverResource } = await renderScreen(MenuItemForm, {
     resources: { profile: buildManagerProfile({ isRestricted }), menuItems },
     ...options,
   });
@@ -22,7 +22,7 @@ const renderForm = async (menuItems, { isRestricted, ...options } = {}) => {
     await user.press(screen.getByRole("button", { name: "Save" }));
     return saveMenuItem.mock.lastCall?.[0];
   };
-  return { user, fillFields, saveItem };
+  return { user, deliverResource, fillFields, saveItem };
 };
 
 test("adds an item that is named in one language", async () => {
@@ -76,6 +76,22 @@ test("keeps an item's names when its price changes", async () => {
     price: 9500,
     translations: { ru: { name: "Просекко", category: "Игристое" } },
   });
+});
+
+test("keeps an item sold out that was marked while its form was open", async () => {
+  const { deliverResource, fillFields, saveItem } = await renderForm(MENU, {
+    params: { menuItemId: "prosecco" },
+  });
+  await fillFields({ Price: "95" });
+  await deliverResource("menuItems", [buildMenuItem({ available: false })]);
+  expect((await saveItem()).available).toBe(false);
+});
+
+test("presets the icon of the chosen category", async () => {
+  const platter = buildMenuItem({ id: "platter", category: "Food", icon: "food" });
+  const { user } = await renderForm([...MENU, platter]);
+  await user.press(screen.getByRole("button", { name: "Food" }));
+  expect(screen.getByRole("radio", { name: "Food" })).toBeChecked();
 });
 
 test("is locked for a restricted admin", async () => {

@@ -17,9 +17,11 @@ const SummaryFigures = ({ summary }) => {
         <StatTile value={guestCount} label={t("summary.guests")} />
         <StatTile value={noShowCount} label={t("summary.noShows")} />
       </View>
-      <AppText variant="small" color="textMuted" align="center">
-        {t("summary.otherParties", { expectedPartyCount, cancelledCount })}
-      </AppText>
+      {expectedPartyCount + cancelledCount > 0 && (
+        <AppText variant="small" color="textMuted" align="center">
+          {t("summary.otherParties", { expectedPartyCount, cancelledCount })}
+        </AppText>
+      )}
     </View>
   );
 };
