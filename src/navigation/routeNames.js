@@ -38,7 +38,7 @@ const routeNames = {
   clubTables: "ClubTables",
   /** `{ reservationId? }` checks that party in without a scan. */
   door: "Door",
-  /** `{ userId }` */
+  /** `{ userId, searchToken? }`. A card whose number ends with the token is shown first. */
   memberDetail: "MemberDetail",
   /** `{ userId? }` */
   memberForm: "MemberForm",

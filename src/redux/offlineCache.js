@@ -43,6 +43,15 @@ const SLICE_SCHEMAS = {
       v.looseObject({ clientRequestId: v.string(), tableId: v.string(), startAt: v.number() }),
     ),
   }),
+  pendingTransactions: v.record(
+    v.string(),
+    v.object({
+      clientRequestId: v.string(),
+      type: v.string(),
+      amount: v.number(),
+      submittedAt: v.number(),
+    }),
+  ),
   notifications: v.object({ isPromptDismissed: v.boolean() }),
 };
 

@@ -2,6 +2,10 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { buildReservation, NOW } from "@tests/app/support/builders";
 import releasedCache from "@tests/app/fixtures/offlineCacheVersion1.json";
 import { rememberMeChosen } from "./slices/deviceSlice";
+import {
+  selectUnconfirmedTransaction,
+  transactionSubmitted,
+} from "./slices/pendingTransactionsSlice";
 import { resourceReceived } from "./slices/resourcesSlice";
 import { sessionLost, sessionRevoked, signedIn, signedOut } from "./slices/sessionSlice";
 import { createAppStore } from "./store";
@@ -37,6 +41,18 @@ test("restores a remembered session's reservations as not yet synced", async () 
   await storeSession();
   const store = await launchStore();
   expect(store.getState().resources.activeReservations).toEqual({ data: [buildReservation()] });
+});
+
+test("restores a transaction that was in flight as unconfirmed", async () => {
+  const transaction = {
+    clientRequestId: "request-1",
+    type: "topup",
+    amount: 5000,
+    submittedAt: NOW,
+  };
+  await storeSession({ laterActions: [transactionSubmitted({ userId: "ilqar", ...transaction })] });
+  const store = await launchStore();
+  expect(selectUnconfirmedTransaction(store.getState(), "ilqar")).toEqual(transaction);
 });
 
 test("stores nothing about a user who is not remembered", async () => {

@@ -3,6 +3,7 @@ import booking from "./slices/bookingSlice";
 import connection from "./slices/connectionSlice";
 import device from "./slices/deviceSlice";
 import notifications from "./slices/notificationsSlice";
+import pendingTransactions from "./slices/pendingTransactionsSlice";
 import resourceRequests from "./slices/resourceRequestsSlice";
 import resources from "./slices/resourcesSlice";
 import session, { sessionRevoked, signedIn, signedOut } from "./slices/sessionSlice";
@@ -12,6 +13,7 @@ const combinedReducer = combineReducers({
   connection,
   device,
   notifications,
+  pendingTransactions,
   resourceRequests,
   resources,
   session,

@@ -71,6 +71,52 @@ test("a top-up typed as 12,50 adds 1250 qəpik, and its reversal takes them back
   expect(await readBalance()).toBe(15000);
 });
 
+test("a top-up whose response was lost is checked after a relaunch and applied once", async () => {
+  const app = await openApp();
+  const { page } = app;
+  const openIlqarFromHome = async () => {
+    await openAdminSection({ page, t }, "members");
+    await openMember({ page, t }, "İlqar Qasımov");
+  };
+  await signIn(page, "manager", { rememberMe: true });
+  await openIlqarFromHome();
+  await getButton(page, "Top up").click();
+  await page.getByLabel("Amount").fill("50");
+  await app.dropNextResponse("topUpCard");
+  await page.getByRole("button", { name: /^Add 50/ }).click();
+  await getButton(page, "Later").waitFor();
+
+  await app.relaunch();
+  await openIlqarFromHome();
+  await getButton(page, "Check the result").click();
+  await expect(getVisibleText(page, "It went through")).toBeVisible();
+  expect(await readBalance()).toBe(20000);
+});
+
+test("a top-up after issuing a card goes to the new card", async () => {
+  const page = await openIlqar();
+  await getButton(page, "New card").click();
+  await page.getByLabel("Card number").fill("9940 5555 0000 1111");
+  await confirmSheet(page, "Issue card");
+  await page.getByLabel("Card 2 of 2").waitFor();
+  await getButton(page, "Top up").click();
+  await expect(page.getByRole("dialog").getByText("1111")).toBeVisible();
+});
+
+test("a lost card is replaced and keeps its balance", async () => {
+  const page = await openIlqar("door");
+  await getButton(page, "Block").click();
+  await confirmSheet(page, "Block card");
+  await getButton(page, "Replace").click();
+  await page.getByLabel("Card number").fill("9940 5555 0000 1111");
+  await confirmSheet(page, "Replace card");
+  expect(await readDocument("memberCards/ilqar-blue")).toMatchObject({
+    cardNumber: "9940555500001111",
+    blocked: false,
+    balance: 15000,
+  });
+});
+
 test("refunds stop at the amount that was spent", async () => {
   const charge = {
     clientRequestId: "charge",

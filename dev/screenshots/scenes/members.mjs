@@ -84,12 +84,33 @@ export default [
     },
   },
   {
+    name: "unconfirmed",
+    username: "manager",
+    run: async (context) => {
+      const { page, app, t, capture } = context;
+      await openAdminSection(context, "members");
+      await openMember(context, "Leyla Məmmədova");
+      await pressButton(page, t("members.topUp"));
+      await pressButton(page, /^100\s₼/);
+      await app.dropNextResponse("topUpCard");
+      await pressButton(page, new RegExp(`^${t("members.amountSheets.topup.confirm")}`));
+      await page.getByRole("button", { name: t("members.unconfirmed.later") }).waitFor();
+      await capture("members-unconfirmed-sheet");
+      await closeSheet(context);
+      await capture("members-unconfirmed");
+      await pressButton(page, t("members.unconfirmed.check"));
+      await page.getByText(t("members.unconfirmed.committed")).waitFor();
+      await capture("members-unconfirmed-checked");
+    },
+  },
+  {
     name: "restricted",
     username: "door",
     run: async (context) => {
       await openAdminSection(context, "members");
       await openMember(context, "Kamran");
       await context.capture("members-blocked-card");
+      await captureSheet(context, context.t("members.replace"), "members-replace-card");
       await showSection(context, "account");
       await context.capture("members-account-locked");
     },

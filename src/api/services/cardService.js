@@ -26,8 +26,10 @@ export const watchTransactions = ({ userId, cardId, limit = PAGE_SIZE }, observe
   );
 
 export const issueCard = (request) => callFunction("issueCard", request);
+export const replaceCard = (request) => callFunction("replaceCard", request);
 export const setCardBlocked = (request) => callFunction("setCardBlocked", request);
 export const topUpCard = (request) => callFunction("topUpCard", request);
 export const reverseTopUp = (request) => callFunction("reverseTopUp", request);
 export const chargeCard = (request) => callFunction("chargeCard", request);
 export const refundTransaction = (request) => callFunction("refundTransaction", request);
+export const resolveTransaction = (request) => callFunction("resolveTransaction", request);

@@ -18,7 +18,14 @@ const MAX_MOUNTED_DISTANCE = 2;
  * A horizontal swipe through `cards`. It runs through its parent's gutter to the screen's edges.
  * `onIndexChange` reports the index of the card in view.
  */
-const CardCarousel = ({ cards, owner, longPressAction, onIndexChange }) => {
+const CardCarousel = ({
+  cards,
+  owner,
+  longPressAction,
+  scrollRef,
+  onIndexChange,
+  onContentSizeChange,
+}) => {
   const { t } = useTranslation();
   const { width: windowWidth } = useWindowDimensions();
   const [scrollIndex, setScrollIndex] = useState(0);
@@ -41,6 +48,7 @@ const CardCarousel = ({ cards, owner, longPressAction, onIndexChange }) => {
   return (
     <View>
       <ScrollView
+        ref={scrollRef}
         testID="card-carousel"
         horizontal
         scrollEnabled={hasSeveralCards}
@@ -50,6 +58,7 @@ const CardCarousel = ({ cards, owner, longPressAction, onIndexChange }) => {
         disableIntervalMomentum
         scrollEventThrottle={32}
         onScroll={handleScroll}
+        onContentSizeChange={onContentSizeChange}
         style={styles.scroller}
         contentContainerStyle={[styles.cards, { paddingRight: spacing.gutter + inset }]}
       >

@@ -12,10 +12,11 @@ export const renderMemberDetail = async ({
   reservations = [],
   isRestricted = false,
   isOffline,
+  searchToken,
 } = {}) => {
   const params = { userId: member?.id ?? "leyla" };
   const view = await renderScreen(MemberDetail, {
-    params,
+    params: { ...params, searchToken },
     isOffline,
     resources: {
       profile: buildManagerProfile({ isRestricted }),

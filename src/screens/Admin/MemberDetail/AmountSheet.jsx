@@ -1,57 +1,48 @@
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { useDispatch } from "react-redux";
 import * as v from "valibot";
-import { getSignedAmount, transactionDescriptionSchema } from "@khazri/domain/ledger";
+import { transactionDescriptionSchema } from "@khazri/domain/ledger";
 import { createMoneyInputSchema } from "@khazri/domain/money";
-import Chip from "@components/Chip";
-import ChipRow from "@components/ChipRow";
-import FormTextField from "@components/FormTextField";
-import MoneyField from "@components/MoneyField";
 import ServerActionSheet from "@components/ServerActionSheet";
 import useFormatters from "@hooks/useFormatters";
+import useNow from "@hooks/useNow";
 import useSchemaForm from "@hooks/useSchemaForm";
 import useServerAction from "@hooks/useServerAction";
+import { submitTransaction } from "@redux/thunks/transactionThunks";
 import { presentToast } from "@utils/toast";
-import BalancePreview from "./BalancePreview";
+import AmountFields from "./AmountFields";
+import UnconfirmedNotice from "./UnconfirmedNotice";
+import useUnconfirmedTransaction from "./useUnconfirmedTransaction";
 
 /**
- * Asks for the amount of a new transaction of `type` on `card`. It stays mounted between openings,
- * so that repeating a request whose response was lost cannot move the money twice.
+ * Asks for the amount of a new transaction of `type` on `card`. While the member has an unconfirmed
+ * transaction it only offers to check that one, so a retry cannot move the money twice.
  *
  * @param {object} props
- * @param {object} props.request The fields that `sendRequest` needs besides the amount.
+ * @param {object} props.target The request's `memberCardId` or `transactionId`.
  * @param {number} [props.maximum] In qəpik, as are `quickAmounts`.
  */
-const AmountSheet = ({
-  sheet,
-  type,
-  card,
-  sendRequest,
-  request,
-  maximum,
-  quickAmounts = [],
-  subtitle,
-  hint,
-  hasDescription = false,
-}) => {
+const AmountSheet = ({ sheet, type, card, target, maximum, quickAmounts, subtitle, hint }) => {
   const { t } = useTranslation();
-  const { formatMoney, formatMoneyInput, formatPrice } = useFormatters();
-  const action = useServerAction(sendRequest);
+  const { formatMoney } = useFormatters();
+  const dispatch = useDispatch();
+  const now = useNow();
+  const unconfirmed = useUnconfirmedTransaction(card.userId);
+  const action = useServerAction((request) =>
+    dispatch(submitTransaction({ userId: card.userId, type, request, submittedAt: now })),
+  );
   const amountSchema = createMoneyInputSchema({ minimum: 1, maximum });
   const form = useSchemaForm(
     v.object({ amount: amountSchema, description: transactionDescriptionSchema }),
     { amount: "", description: "" },
   );
-  const typed = v.safeParse(amountSchema, useWatch({ control: form.control, name: "amount" }));
-  const typedAmount = typed.success ? typed.output : 0;
+  const amountText = useWatch({ control: form.control, name: "amount" });
+  const typedAmount = v.parse(v.fallback(amountSchema, 0), amountText);
 
   const submitForm = form.handleSubmit(async ({ amount, description }) => {
-    const { isSuccess } = await action.run({
-      ...request,
-      amount,
-      ...(description && { description }),
-    });
-    if (isSuccess) {
+    const request = { ...target, amount, ...(description && { description }) };
+    if ((await action.run(request)).isSuccess) {
       sheet.close();
       presentToast({
         message: t(`members.amountSheets.${type}.done`, { amount: formatMoney(amount) }),
@@ -59,44 +50,52 @@ const AmountSheet = ({
     }
   });
 
+  const checkOutcome = async () => {
+    action.clearError();
+    if (await unconfirmed.checkOutcome()) {
+      sheet.close();
+    }
+  };
+
+  const sheetProps = {
+    isVisible: sheet.isVisible,
+    title: t(`members.amountSheets.${type}.title`),
+    subtitle,
+    onClose: sheet.close,
+    onHidden: sheet.clear,
+  };
+
+  if (unconfirmed.transaction) {
+    return (
+      <ServerActionSheet
+        {...sheetProps}
+        action={unconfirmed.action}
+        confirmLabel={t("members.unconfirmed.check")}
+        cancelLabel={t("members.unconfirmed.later")}
+        onConfirm={checkOutcome}
+      >
+        <UnconfirmedNotice transaction={unconfirmed.transaction} />
+      </ServerActionSheet>
+    );
+  }
+
   const verb = t(`members.amountSheets.${type}.confirm`);
 
   return (
     <ServerActionSheet
-      isVisible={sheet.isVisible}
+      {...sheetProps}
       action={action}
-      title={t(`members.amountSheets.${type}.title`)}
-      subtitle={subtitle}
-      confirmLabel={typed.success ? `${verb} ${formatMoney(typedAmount)}` : verb}
+      confirmLabel={typedAmount > 0 ? `${verb} ${formatMoney(typedAmount)}` : verb}
       onConfirm={submitForm}
-      onClose={sheet.close}
-      onHidden={() => form.reset()}
     >
-      <MoneyField form={form} name="amount" label={t("members.amount")} hint={hint} />
-      {quickAmounts.length > 0 && (
-        <ChipRow>
-          {quickAmounts.map((amount) => (
-            <Chip
-              key={amount}
-              variant="outlined"
-              label={formatPrice(amount)}
-              isSelected={amount === typedAmount}
-              onPress={() =>
-                form.setValue("amount", formatMoneyInput(amount), { shouldValidate: true })
-              }
-            />
-          ))}
-        </ChipRow>
-      )}
-      <BalancePreview card={card} change={getSignedAmount({ type, amount: typedAmount })} />
-      {hasDescription && (
-        <FormTextField
-          form={form}
-          name="description"
-          label={t("members.description")}
-          hint={t("members.descriptionHint")}
-        />
-      )}
+      <AmountFields
+        form={form}
+        type={type}
+        card={card}
+        typedAmount={typedAmount}
+        quickAmounts={quickAmounts}
+        hint={hint}
+      />
     </ServerActionSheet>
   );
 };

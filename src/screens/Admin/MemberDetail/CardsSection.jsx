@@ -3,7 +3,8 @@ import Lock from "lucide-react-native/icons/lock";
 import LockOpen from "lucide-react-native/icons/lock-open";
 import Martini from "lucide-react-native/icons/martini";
 import Plus from "lucide-react-native/icons/plus";
-import { useState } from "react";
+import RefreshCw from "lucide-react-native/icons/refresh-cw";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
@@ -15,6 +16,7 @@ import BlockCardSheet from "./BlockCardSheet";
 import CardAction from "./CardAction";
 import ChargeSheet from "./ChargeSheet";
 import IssueCardSheet from "./IssueCardSheet";
+import ReplaceCardSheet from "./ReplaceCardSheet";
 import TopUpSheet from "./TopUpSheet";
 
 /** The actions apply to the card in view. */
@@ -25,16 +27,33 @@ const CardsSection = ({ member, cards, owner }) => {
   const topUpSheet = useSheetState();
   const chargeSheet = useSheetState();
   const blockSheet = useSheetState();
+  const replaceSheet = useSheetState();
   const issueSheet = useSheetState();
+  const carouselRef = useRef(null);
+  const laidOutCardCount = useRef(cards.length);
   const card = cards[cardIndex];
 
   const openIssueSheet = () => issueSheet.open({ member, cardCount: cards.length });
+
+  // A new card is the last one, and the next top-up is meant for it.
+  const scrollToNewCard = () => {
+    if (cards.length > laidOutCardCount.current) {
+      carouselRef.current.scrollToEnd();
+    }
+    laidOutCardCount.current = cards.length;
+  };
 
   return (
     <>
       {card ? (
         <>
-          <CardCarousel cards={cards} owner={owner} onIndexChange={setCardIndex} />
+          <CardCarousel
+            cards={cards}
+            owner={owner}
+            scrollRef={carouselRef}
+            onIndexChange={setCardIndex}
+            onContentSizeChange={scrollToNewCard}
+          />
           <View style={styles.actions}>
             {isManager && !card.blocked && (
               <CardAction
@@ -44,7 +63,14 @@ const CardsSection = ({ member, cards, owner }) => {
                 onPress={() => topUpSheet.open(card)}
               />
             )}
-            {!card.blocked && (
+            {card.blocked ? (
+              <CardAction
+                icon={RefreshCw}
+                tone="accent"
+                label={t("members.replace")}
+                onPress={() => replaceSheet.open(card)}
+              />
+            ) : (
               <CardAction
                 icon={Martini}
                 label={t("members.charge")}
@@ -70,9 +96,10 @@ const CardsSection = ({ member, cards, owner }) => {
           onAction={openIssueSheet}
         />
       )}
-      {topUpSheet.subject && <TopUpSheet sheet={topUpSheet} />}
-      {chargeSheet.subject && <ChargeSheet sheet={chargeSheet} />}
+      {topUpSheet.subject && <TopUpSheet sheet={topUpSheet} member={member} />}
+      {chargeSheet.subject && <ChargeSheet sheet={chargeSheet} member={member} />}
       {blockSheet.subject && <BlockCardSheet sheet={blockSheet} />}
+      {replaceSheet.subject && <ReplaceCardSheet sheet={replaceSheet} />}
       {issueSheet.subject && <IssueCardSheet sheet={issueSheet} />}
     </>
   );

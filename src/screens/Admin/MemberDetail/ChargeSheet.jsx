@@ -1,15 +1,13 @@
-import { chargeCard } from "@api/services/cardService";
 import AmountSheet from "./AmountSheet";
 
-const ChargeSheet = ({ sheet }) => (
+const ChargeSheet = ({ sheet, member }) => (
   <AmountSheet
     sheet={sheet}
     type="spend"
     card={sheet.subject}
-    sendRequest={chargeCard}
-    request={{ memberCardId: sheet.subject.id }}
+    subtitle={member.displayName}
+    target={{ memberCardId: sheet.subject.id }}
     maximum={sheet.subject.balance}
-    hasDescription
   />
 );
 

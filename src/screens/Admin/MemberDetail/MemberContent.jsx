@@ -19,6 +19,8 @@ import RefundSheet from "./RefundSheet";
 import ReservationsSection from "./ReservationsSection";
 import ReversalSheet from "./ReversalSheet";
 import TransactionsHeader from "./TransactionsHeader";
+import UnconfirmedBanner from "./UnconfirmedBanner";
+import useFoundCardFirst from "./useFoundCardFirst";
 
 const SECTIONS = ["cards", "reservations", "account"];
 
@@ -28,10 +30,11 @@ const isCorrectable = (transaction) =>
   isReversibleTopUp(transaction) || getRefundableAmount(transaction) > 0;
 
 /** One list scrolls the whole page: the sections are its header, and the transactions its rows. */
-const MemberContent = ({ member, cards }) => {
+const MemberContent = ({ member, cards, searchToken }) => {
   const { t } = useTranslation();
   const isManager = useSelector(selectIsManager);
   const owner = useCardOwner(member.id);
+  const orderedCards = useFoundCardFirst(cards, searchToken);
   const transactions = usePagedResource("transactions", { userId: member.id });
   const [section, setSection] = useState("cards");
   const reversalSheet = useSheetState();
@@ -59,13 +62,14 @@ const MemberContent = ({ member, cards }) => {
   const header = (
     <View style={styles.header}>
       <MemberIdentity member={member} photoUrl={owner.photoUrl} />
+      <UnconfirmedBanner userId={member.id} />
       <SegmentedControl
         label={t("members.member")}
         options={SECTIONS.map((value) => ({ value, label: t(`members.sections.${value}`) }))}
         value={section}
         onChange={setSection}
       />
-      {section === "cards" && <CardsSection member={member} cards={cards} owner={owner} />}
+      {section === "cards" && <CardsSection member={member} cards={orderedCards} owner={owner} />}
       {section === "reservations" && <ReservationsSection userId={member.id} />}
       {section === "account" && <AccountSection member={member} />}
       {hasTransactionList && <TransactionsHeader transactions={transactions} />}

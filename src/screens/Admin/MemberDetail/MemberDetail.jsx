@@ -14,7 +14,7 @@ import MemberContent from "./MemberContent";
 
 const MemberDetail = ({ route }) => {
   const { t } = useTranslation();
-  const { userId } = route.params;
+  const { userId, searchToken } = route.params;
   const memberResource = useResource("profile", { userId });
   const cardsResource = useResource("memberCards", { userId });
 
@@ -34,7 +34,11 @@ const MemberDetail = ({ route }) => {
     >
       <ResourceView resources={[memberResource, cardsResource]} skeleton={skeleton}>
         {(member, cards) =>
-          member ? <MemberContent member={member} cards={cards} /> : <MemberNotFound />
+          member ? (
+            <MemberContent member={member} cards={cards} searchToken={searchToken} />
+          ) : (
+            <MemberNotFound />
+          )
         }
       </ResourceView>
     </Screen>

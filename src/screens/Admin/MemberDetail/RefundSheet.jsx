@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 import { getRefundableAmount } from "@khazri/domain/ledger";
-import { refundTransaction } from "@api/services/cardService";
 import useFormatters from "@hooks/useFormatters";
 import AmountSheet from "./AmountSheet";
 
@@ -15,8 +14,7 @@ const RefundSheet = ({ sheet }) => {
       sheet={sheet}
       type="refund"
       card={card}
-      sendRequest={refundTransaction}
-      request={{ transactionId: transaction.id }}
+      target={{ transactionId: transaction.id }}
       maximum={refundableAmount}
       quickAmounts={[refundableAmount]}
       subtitle={`${formatMoney(transaction.amount)} · ${formatDateTime(transaction.at)}`}

@@ -28,7 +28,7 @@ const ReversalSheet = ({ sheet }) => {
       action={action}
       title={t("members.reverseTitle")}
       subtitle={`${amount} · ${formatDateTime(transaction.at)}`}
-      message={t("members.reverseMessage")}
+      message={isCovered ? t("members.reverseMessage") : undefined}
       confirmLabel={t("members.reverse", { amount })}
       isDestructive
       isConfirmDisabled={!isCovered}

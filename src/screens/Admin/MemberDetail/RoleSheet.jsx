@@ -1,14 +1,8 @@
-import Circle from "lucide-react-native/icons/circle";
-import CircleCheck from "lucide-react-native/icons/circle-check";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import { getAccessLevel } from "@khazri/domain/roles";
 import { setMemberRole } from "@api/services/memberService";
-import colors from "@assets/colors";
-import spacing from "@assets/spacing";
-import AppText from "@components/AppText";
-import Icon from "@components/Icon";
+import RadioRow from "@components/RadioRow";
 import ServerActionSheet from "@components/ServerActionSheet";
 import Surface from "@components/Surface";
 import useServerAction from "@hooks/useServerAction";
@@ -18,35 +12,6 @@ const FIELDS_BY_LEVEL = {
   guest: { role: "guest" },
   staff: { role: "admin", isRestricted: true },
   manager: { role: "admin", isRestricted: false },
-};
-
-const RoleOption = ({ level, isSelected, onPress }) => {
-  const { t } = useTranslation();
-  const name = t(`members.roles.${level}`);
-  const description = t(`members.roleDescriptions.${level}`);
-
-  return (
-    <Surface
-      role="radio"
-      label={name}
-      accessibilityHint={description}
-      aria-checked={isSelected}
-      onPress={onPress}
-      style={[styles.option, isSelected && styles.selected]}
-    >
-      <View style={styles.texts}>
-        <AppText variant="bodyStrong">{name}</AppText>
-        <AppText variant="small" color="textMuted">
-          {description}
-        </AppText>
-      </View>
-      <Icon
-        icon={isSelected ? CircleCheck : Circle}
-        size={22}
-        color={isSelected ? "accent" : "textMuted"}
-      />
-    </Surface>
-  );
 };
 
 const RoleSheet = ({ sheet }) => {
@@ -77,25 +42,21 @@ const RoleSheet = ({ sheet }) => {
       onClose={sheet.close}
       onHidden={sheet.clear}
     >
-      <View role="radiogroup" style={styles.options}>
+      <Surface isList role="radiogroup">
         {Object.keys(FIELDS_BY_LEVEL).map((option) => (
-          <RoleOption
+          <RadioRow
             key={option}
-            level={option}
+            title={t(`members.roles.${option}`)}
+            subtitle={t(`members.roleDescriptions.${option}`)}
+            label={t(`members.roles.${option}`)}
+            accessibilityHint={t(`members.roleDescriptions.${option}`)}
             isSelected={option === level}
             onPress={() => setLevel(option)}
           />
         ))}
-      </View>
+      </Surface>
     </ServerActionSheet>
   );
 };
 
 export default RoleSheet;
-
-const styles = StyleSheet.create({
-  options: { gap: spacing.sm },
-  option: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-  selected: { borderColor: colors.accent },
-  texts: { flex: 1 },
-});

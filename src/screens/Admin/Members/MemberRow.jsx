@@ -12,14 +12,14 @@ import MemberTags from "@components/member/MemberTags";
 import Touchable from "@components/Touchable";
 import routeNames from "@navigation/routeNames";
 
-const MemberRow = ({ member }) => {
+const MemberRow = ({ member, searchToken }) => {
   const navigation = useNavigation();
   const { id, displayName, phone, username, disabled } = member;
   const logins = [phone && formatPhone(phone), username && `@${username}`].filter(Boolean);
 
   return (
     <Touchable
-      onPress={() => navigation.navigate(routeNames.memberDetail, { userId: id })}
+      onPress={() => navigation.navigate(routeNames.memberDetail, { userId: id, searchToken })}
       style={styles.row}
     >
       <View aria-hidden>

@@ -20,13 +20,13 @@ import routeNames from "@navigation/routeNames";
 import MemberRow from "./MemberRow";
 import useMemberSearch from "./useMemberSearch";
 
-const renderMember = ({ item }) => <MemberRow member={item} />;
-
 const Members = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [query, setQuery] = useState("");
   const search = useMemberSearch(query);
+
+  const renderMember = ({ item }) => <MemberRow member={item} searchToken={search.searchToken} />;
 
   const emptyState = (
     <StateMessage

@@ -33,7 +33,7 @@ const useMemberSearch = (query) => {
     }
   }, [isPageShort, loadMore]);
 
-  return { ...resource, data: members };
+  return { ...resource, data: members, searchToken: terms[0] };
 };
 
 export default useMemberSearch;
