@@ -1,6 +1,7 @@
 import { ROLLOVER_HOUR } from "@khazri/domain/businessDate";
 import { FieldValue } from "firebase-admin/firestore";
 import { parseSnapshot, readDocument } from "../../functions/src/core/documents.js";
+import { seedQueue } from "../seed/seedClub.js";
 import { connectBackend } from "../stack/connectBackend.mjs";
 import { firebaseConfig, HOST } from "../stack/settings.mjs";
 import { TEST_PASSWORD } from "./signIn.mjs";
@@ -85,7 +86,10 @@ export const createBackendDriver = (ports) => {
       }),
 
     /** Makes the current time fall within opening hours, whatever the time of day. */
-    openClubAllDay: () =>
-      updateSettings({ openHour: ROLLOVER_HOUR, closeHour: ROLLOVER_HOUR, closedDates: [] }),
+    openClubAllDay: async () => {
+      await updateSettings({ openHour: ROLLOVER_HOUR, closeHour: ROLLOVER_HOUR, closedDates: [] });
+      // After closing time, the sweep can expire the seeded queue before the update above.
+      await seedQueue({ database });
+    },
   };
 };

@@ -73,9 +73,6 @@ const buildVisitDocuments = (cards, now) => {
 const buildNightDocuments = (now) => [
   ...listBlockedTables(now).map(buildAvailabilityDocument),
   ...listHolds(now).flatMap(buildHoldDocuments),
-  ...listQueueEntries(now).flatMap((options) =>
-    buildQueueDocuments(buildQueueEntry(options, getMemberContext(options.userId, [], now))),
-  ),
   ...ANNOUNCEMENTS.map(({ hoursAgo, ...announcement }) =>
     toDocument("announcements", {
       ...announcement,
@@ -84,6 +81,15 @@ const buildNightDocuments = (now) => [
     }),
   ),
 ];
+
+/** Writes tonight's three waiting parties. A repeated call restores any that have expired. */
+export const seedQueue = ({ database, now = Date.now() }) =>
+  commitDocuments(
+    database,
+    listQueueEntries(now).flatMap((options) =>
+      buildQueueDocuments(buildQueueEntry(options, getMemberContext(options.userId, [], now))),
+    ),
+  );
 
 /**
  * Writes the dev club into an empty project, with its nights placed around `now`.
@@ -94,6 +100,7 @@ export const seedClub = async ({ database, now = Date.now() }) => {
   await Promise.all([
     importClub({ database, club, now }),
     seedAccounts(database, cards, now),
+    seedQueue({ database, now }),
     commitDocuments(database, [...buildVisitDocuments(cards, now), ...buildNightDocuments(now)]),
   ]);
 };
