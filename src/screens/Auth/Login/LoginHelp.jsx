@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
-import { sizes } from "@assets/spacing";
+import { StyleSheet, View } from "react-native";
+import spacing, { sizes } from "@assets/spacing";
 import AppText from "@components/AppText";
 import Touchable from "@components/Touchable";
 import useResource from "@hooks/useResource";
@@ -11,20 +11,31 @@ const LoginHelp = () => {
   const { t } = useTranslation();
   const { data: venue } = useResource("venue");
 
+  const question = (
+    <AppText variant="small" color="textMuted" align="center">
+      {t("auth.helpQuestion")}
+    </AppText>
+  );
+
   if (!venue?.phone) {
     return (
-      <AppText variant="small" color="textMuted" align="center" style={styles.text}>
-        {t("auth.helpQuestion")} {t("auth.askAtDesk")}
-      </AppText>
+      <View style={styles.row}>
+        {question}
+        <AppText variant="small" color="textMuted">
+          {t("auth.askAtDesk")}
+        </AppText>
+      </View>
     );
   }
   return (
-    <Touchable label={t("common.callClub")} onPress={() => callPhone(venue.phone)}>
-      <AppText variant="small" color="textMuted" align="center" style={styles.text}>
-        {t("auth.helpQuestion")}{" "}
-        <AppText variant="smallStrong" color="accent">
-          {t("common.callClub")}
-        </AppText>
+    <Touchable
+      label={t("common.callClub")}
+      onPress={() => callPhone(venue.phone)}
+      style={styles.row}
+    >
+      {question}
+      <AppText variant="smallStrong" color="accent">
+        {t("common.callClub")}
       </AppText>
     </Touchable>
   );
@@ -33,5 +44,13 @@ const LoginHelp = () => {
 export default LoginHelp;
 
 const styles = StyleSheet.create({
-  text: { minHeight: sizes.touchTarget, paddingVertical: 13 },
+  // The answer moves to the next line as a whole.
+  row: {
+    minHeight: sizes.touchTarget,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignContent: "center",
+    justifyContent: "center",
+    columnGap: spacing.xs,
+  },
 });

@@ -79,13 +79,13 @@ describe("the next reservation", () => {
 
   test("is replaced by an invitation for a guest who has never visited", async () => {
     const { user, getCurrentRoute } = await renderHome();
-    await user.press(getButton(/^Nothing booked yet/));
+    await user.press(getButton(/^You have nothing booked/));
     expect(getCurrentRoute().name).toBe("Wizard");
   });
 
   test("is not replaced by an invitation while it loads", async () => {
     await renderHome({ activeReservations: LOADING });
-    expect(screen.queryByText("Nothing booked yet")).toBeNull();
+    expect(screen.queryByText("You have nothing booked")).toBeNull();
   });
 
   test("shows the error state when it fails", async () => {
