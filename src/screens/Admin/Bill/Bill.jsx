@@ -21,7 +21,7 @@ const Bill = ({ route }) => {
   const draftLines = Object.entries(draftQuantities)
     .filter(([, qty]) => qty > 0)
     .map(([menuItemId, qty]) => ({ menuItemId, qty }));
-  const guard = useDiscardGuard(isOpen && draftLines.length + edits.pendingEdits.length > 0);
+  const guard = useDiscardGuard(isOpen && (draftLines.length > 0 || edits.isSaving));
 
   const setDraftQuantity = useCallback(
     (menuItemId, qty) => setDraftQuantities((current) => ({ ...current, [menuItemId]: qty })),
@@ -53,6 +53,7 @@ const Bill = ({ route }) => {
       {reservation && (
         <PaymentSheet
           reservation={reservation}
+          edits={edits}
           isVisible={isPaying && isOpen}
           onClose={() => setIsPaying(false)}
         />

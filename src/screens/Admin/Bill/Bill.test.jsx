@@ -122,6 +122,18 @@ describe("adjustments", () => {
     expect(adjustBill.mock.lastCall[0].discount).toBe(1800);
   });
 
+  test("the preset that equals the amount is selected", async () => {
+    const { pressButtons } = await renderBill();
+    await pressButtons("Discount", "10%");
+    expect(getButton("10%")).toBeSelected();
+  });
+
+  test("a cancelled discount is not in the field on reopening", async () => {
+    const { pressButtons } = await renderBill();
+    await pressButtons("Discount", "10%", "Cancel", "Discount");
+    expect(screen.getByLabelText("Amount")).toHaveDisplayValue("");
+  });
+
   test("a manager cancels the service charge", async () => {
     const { adjustBill } = mockFunctions({ adjustBill: () => ({}) });
     const { user } = await renderBill();

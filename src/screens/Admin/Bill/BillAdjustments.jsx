@@ -26,7 +26,6 @@ const BillAdjustments = ({ reservation, edits }) => {
   const isManager = useSelector(selectIsManager);
   const [visibleSheet, setVisibleSheet] = useState(null);
   const shortfall = calculateShortfall(reservation);
-  const isQueued = (name) => edits.pendingEdits.some(({ functionName }) => functionName === name);
   const closeSheet = () => setVisibleSheet(null);
 
   return (
@@ -45,7 +44,7 @@ const BillAdjustments = ({ reservation, edits }) => {
             title={t("bill.addShortfall")}
             subtitle={`+${formatMoney(shortfall)}`}
             hasChevron={false}
-            isDisabled={isOffline || isQueued("addMinimumSpendShortfall")}
+            isDisabled={isOffline || edits.isQueued("addMinimumSpendShortfall")}
             onPress={() => edits.enqueue({ functionName: "addMinimumSpendShortfall" })}
           />
         )}
@@ -62,7 +61,7 @@ const BillAdjustments = ({ reservation, edits }) => {
               icon={HandPlatter}
               label={t("bill.serviceCharge")}
               value={!reservation.serviceChargeCancelled}
-              isDisabled={isOffline || isQueued("adjustBill")}
+              isDisabled={isOffline || edits.isQueued("adjustBill")}
               onChange={(isCharged) =>
                 edits.enqueue({
                   functionName: "adjustBill",

@@ -6,7 +6,6 @@ import BottomBar from "@components/BottomBar";
 import Button from "@components/Button";
 import MenuPicker from "@components/menu/MenuPicker";
 import MenuSkeleton from "@components/menu/MenuSkeleton";
-import Notice from "@components/Notice";
 import OfflineNotice from "@components/OfflineNotice";
 import ResourceView from "@components/ResourceView";
 import Screen from "@components/Screen";
@@ -16,6 +15,7 @@ import useFormatters from "@hooks/useFormatters";
 import useResource from "@hooks/useResource";
 import BillHeader from "./BillHeader";
 import BillLines from "./BillLines";
+import FailedEditNotice from "./FailedEditNotice";
 
 const BillEditor = ({ reservation, edits, draft, onComplete }) => {
   const { t } = useTranslation();
@@ -24,7 +24,6 @@ const BillEditor = ({ reservation, edits, draft, onComplete }) => {
   const menuResource = useResource("menuItems");
   const [tab, setTab] = useState("bill");
 
-  const isSaving = edits.pendingEdits.length > 0;
   const draftItemCount = draft.lines.reduce((sum, { qty }) => sum + qty, 0);
   const getPrice = (menuItemId) =>
     menuResource.data.find(({ id }) => id === menuItemId)?.price ?? 0;
@@ -54,11 +53,11 @@ const BillEditor = ({ reservation, edits, draft, onComplete }) => {
     ) : (
       <BottomBar
         title={formatMoney(reservation.total)}
-        subtitle={isSaving ? t("bill.saving") : t("bill.total")}
+        subtitle={edits.isSaving ? t("bill.saving") : t("bill.total")}
       >
         <Button
           label={t("bill.complete")}
-          isDisabled={isOffline || isSaving}
+          isDisabled={isOffline || edits.isSaving}
           onPress={onComplete}
         />
       </BottomBar>
@@ -80,16 +79,7 @@ const BillEditor = ({ reservation, edits, draft, onComplete }) => {
         onChange={setTab}
       />
       <OfflineNotice />
-      {Boolean(edits.failureMessage) && (
-        <Notice
-          tone="danger"
-          isBoxed
-          title={t("bill.notSaved")}
-          message={edits.failureMessage}
-          actionLabel={t("common.retry")}
-          onAction={edits.retry}
-        />
-      )}
+      <FailedEditNotice edits={edits} />
       {tab === "bill" ? (
         <BillLines reservation={reservation} edits={edits} onOpenMenu={() => setTab("menu")} />
       ) : (

@@ -1,7 +1,8 @@
 import { useEffect } from "react";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import * as v from "valibot";
-import { createMoneyInputSchema } from "@khazri/domain/money";
+import { createMoneyInputSchema, parseMoneyInput } from "@khazri/domain/money";
 import { calculateTotals } from "@khazri/domain/totals";
 import { adjustBill } from "@api/services/billService";
 import Chip from "@components/Chip";
@@ -26,6 +27,8 @@ const DiscountSheet = ({ reservation, isVisible, onClose }) => {
     { discount: savedText },
   );
 
+  const typedDiscount = parseMoneyInput(useWatch({ control: form.control, name: "discount" }));
+
   useEffect(() => form.reset({ discount: savedText }), [form, savedText]);
 
   const saveDiscount = async ({ discount }) => {
@@ -36,13 +39,16 @@ const DiscountSheet = ({ reservation, isVisible, onClose }) => {
   };
 
   const renderPreset = (percentage) => {
-    const text = formatMoneyInput(Math.round((reservation.subtotal * percentage) / 100));
+    const discount = Math.round((reservation.subtotal * percentage) / 100);
     return (
       <Chip
         key={percentage}
         variant="outlined"
         label={percentage === 0 ? t("bill.noDiscount") : `${percentage}%`}
-        onPress={() => form.setValue("discount", text, { shouldValidate: true })}
+        isSelected={discount === typedDiscount}
+        onPress={() =>
+          form.setValue("discount", formatMoneyInput(discount), { shouldValidate: true })
+        }
       />
     );
   };
@@ -56,6 +62,7 @@ const DiscountSheet = ({ reservation, isVisible, onClose }) => {
       confirmLabel={t("common.save")}
       onConfirm={form.handleSubmit(saveDiscount)}
       onClose={onClose}
+      onHidden={() => form.reset()}
     >
       <ChipRow>{PRESET_PERCENTAGES.map(renderPreset)}</ChipRow>
       <MoneyField form={form} name="discount" label={t("bill.amount")} />

@@ -7,15 +7,17 @@ import ResourceView from "@components/ResourceView";
 import useAdapters from "@hooks/useAdapters";
 import useResource from "@hooks/useResource";
 import useServerAction from "@hooks/useServerAction";
+import FailedEditNotice from "./FailedEditNotice";
 import PaymentFields from "./PaymentFields";
 import PaymentReview from "./PaymentReview";
+import ShortfallNotice from "./ShortfallNotice";
 import usePaymentForm from "./usePaymentForm";
 
 /** Confirm replaces Continue in place, so it starts disabled to outlast a double tap. */
 const CONFIRM_DELAY_MS = 600;
 
 /** Two steps: split the total, then confirm the split as it stood when staff continued. */
-const PaymentSheet = ({ reservation, isVisible, onClose }) => {
+const PaymentSheet = ({ reservation, edits, isVisible, onClose }) => {
   const { t } = useTranslation();
   const { haptics } = useAdapters();
   const action = useServerAction(completeBill);
@@ -66,7 +68,7 @@ const PaymentSheet = ({ reservation, isVisible, onClose }) => {
     : {
         title: t("bill.payment.title"),
         confirmLabel: t("common.continue"),
-        isConfirmDisabled: cardsResource.status === "loading",
+        isConfirmDisabled: cardsResource.status === "loading" || edits.isSaving,
         onConfirm: paymentForm.form.handleSubmit(reviewPayment),
         onClose,
       };
@@ -82,11 +84,15 @@ const PaymentSheet = ({ reservation, isVisible, onClose }) => {
       {payment ? (
         <PaymentReview payment={payment} />
       ) : (
-        <ResourceView resources={[cardsResource]} isCompact>
-          {(cards) => (
-            <PaymentFields total={reservation.total} cards={cards} paymentForm={paymentForm} />
-          )}
-        </ResourceView>
+        <>
+          <FailedEditNotice edits={edits} />
+          <ShortfallNotice reservation={reservation} edits={edits} />
+          <ResourceView resources={[cardsResource]} isCompact>
+            {(cards) => (
+              <PaymentFields total={reservation.total} cards={cards} paymentForm={paymentForm} />
+            )}
+          </ResourceView>
+        </>
       )}
     </ReservationActionSheet>
   );

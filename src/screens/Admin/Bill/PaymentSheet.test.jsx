@@ -10,7 +10,7 @@ import { buildOpenBill, renderBill } from "@tests/app/support/renderBill";
 const getAmountField = () => screen.getByLabelText("From the card");
 
 const openPayment = async ({ respond = () => ({}), ...options } = {}) => {
-  const functions = mockFunctions({ completeBill: respond });
+  const functions = mockFunctions({ completeBill: respond, addMinimumSpendShortfall: respond });
   const result = await renderBill(options);
   await result.pressButtons("Complete bill");
   return { ...result, ...functions };
@@ -66,6 +66,25 @@ test("a total that changes during the confirmation is refused and shown anew", a
   expect(completeBill.mock.lastCall[0].expectedTotal).toBe(19800);
   expect(screen.getByText("The total has changed.")).toBeOnTheScreen();
   expect(getAmountField()).toHaveDisplayValue("297");
+});
+
+describe("a shortfall", () => {
+  test("is stated before the payment", async () => {
+    await openPayment();
+    expect(screen.getByText("70 ₼ short of the minimum spend.")).toBeOnTheScreen();
+  });
+
+  test("is added from the sheet", async () => {
+    const { pressButtons, addMinimumSpendShortfall } = await openPayment();
+    await pressButtons("Add it to the bill");
+    expect(addMinimumSpendShortfall).toHaveBeenCalledTimes(1);
+  });
+
+  test("blocks the payment until it is saved", async () => {
+    const { pressButtons } = await openPayment({ respond: rejectAsUnreachable });
+    await pressButtons("Add it to the bill");
+    expect(screen.getByRole("button", { name: "Continue" })).toBeDisabled();
+  });
 });
 
 test("a double tap on Continue does not pay", async () => {

@@ -53,8 +53,10 @@ const useBillEdits = (reservationId) => {
 
   return {
     pendingEdits,
+    isSaving: pendingEdits.length > 0,
     failureMessage: action.error?.isOutcomeUnknown ? action.errorMessage : undefined,
     enqueue,
+    isQueued: (functionName) => pendingEdits.some((edit) => edit.functionName === functionName),
     retry: sendCurrentEdit,
   };
 };
