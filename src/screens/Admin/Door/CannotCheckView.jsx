@@ -16,7 +16,7 @@ import SectionHeader from "@components/SectionHeader";
 import Surface from "@components/Surface";
 import DoorHeader from "./DoorHeader";
 import { DOOR_OUTCOMES } from "./doorOutcomes";
-import Verdict from "./Verdict";
+import ResultHeading from "./ResultHeading";
 
 const matchesRequest = ({ id, qrToken, entryCode, barcode }, { reservationId, scannedCode }) =>
   id === reservationId || [qrToken, entryCode, barcode].filter(Boolean).includes(scannedCode);
@@ -39,7 +39,7 @@ const CannotCheckView = ({ check, reservations, onNext }) => {
 
   const header = (
     <View style={styles.header}>
-      <Verdict outcome="cannotCheck" subtitle={t("door.subtitles.cannotCheck")} isCompact />
+      <ResultHeading outcome="cannotCheck" subtitle={t("door.subtitles.cannotCheck")} isCompact />
       {matches.length > 0 && (
         <View testID="code-matches">
           <SectionHeader variant="overline" title={t("door.codeMatch")} />

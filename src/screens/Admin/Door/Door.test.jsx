@@ -67,6 +67,19 @@ describe("answers", () => {
     expect(adapters.haptics.calls).toEqual([haptic]);
   });
 
+  test("an unknown code is shown, so that a typo can be seen", async () => {
+    const { scanCode } = await renderDoor(() => rejectWithRefusal("unknownCode", "Unknown."));
+    await scanCode("HJ47CX");
+    expect(screen.getByText("HJ47CX")).toBeOnTheScreen();
+  });
+
+  test.each(["unknownCode", "ambiguousCode"])("%s leads to the night list", async (errorCode) => {
+    const door = await renderDoor(() => rejectWithRefusal(errorCode, "Reason."));
+    await door.scanCode();
+    await door.user.press(getButton("Open the list"));
+    expect(door.getCurrentRoute().name).toBe("Night");
+  });
+
   test("shows progress until the server answers", async () => {
     const { scanCode } = await renderDoor(() => new Promise(() => {}));
     await scanCode();

@@ -9,8 +9,8 @@ import Surface from "@components/Surface";
 import useFormatters from "@hooks/useFormatters";
 import useResource from "@hooks/useResource";
 
-const Fact = ({ label, value, color }) => (
-  <View accessible aria-label={`${label}: ${value}`} style={styles.fact}>
+const LabeledValue = ({ label, value, color }) => (
+  <View accessible aria-label={`${label}: ${value}`} style={styles.value}>
     <AppText variant="overline" color="textMuted">
       {label}
     </AppText>
@@ -42,14 +42,14 @@ const GuestCard = ({ reservation, isCompact }) => {
           </AppText>
         </View>
       </View>
-      <View style={styles.facts}>
-        <Fact
+      <View style={styles.values}>
+        <LabeledValue
           label={translateField(reservation.hall, "name")}
           value={reservation.tableLabel}
           color={reservation.tableKind === "vip" ? "vip" : "text"}
         />
-        <Fact label={t("door.guests")} value={reservation.guests} />
-        <Fact label={t("door.startTime")} value={formatClockTime(reservation.startAt)} />
+        <LabeledValue label={t("door.guests")} value={reservation.guests} />
+        <LabeledValue label={t("door.startTime")} value={formatClockTime(reservation.startAt)} />
       </View>
       {Boolean(note) && <AppText variant="small">{t("night.note", { note })}</AppText>}
     </Surface>
@@ -62,6 +62,6 @@ const styles = StyleSheet.create({
   card: { gap: spacing.lg },
   identity: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   names: { flex: 1 },
-  facts: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
-  fact: { flexGrow: 1 },
+  values: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  value: { flexGrow: 1 },
 });

@@ -13,6 +13,7 @@ import X from "lucide-react-native/icons/x";
 /**
  * Each result of a check. An outcome that the server gives is named after its error code.
  * `color` is a key of colors. A result that `needsDecision` stays until staff act on it.
+ * One that `isUnmatched` identifies no reservation, so it offers the night list.
  */
 export const DOOR_OUTCOMES = {
   accepted: { color: "success", icon: Check, haptic: "success" },
@@ -21,8 +22,8 @@ export const DOOR_OUTCOMES = {
   wrongNight: { color: "danger", icon: CalendarX, haptic: "error" },
   reservationCancelled: { color: "danger", icon: X, haptic: "error" },
   billPaid: { color: "accent", icon: ReceiptText, haptic: "success" },
-  unknownCode: { color: "danger", icon: SearchX, haptic: "error" },
-  ambiguousCode: { color: "warning", icon: Copy, haptic: "warning" },
+  unknownCode: { color: "danger", icon: SearchX, haptic: "error", isUnmatched: true },
+  ambiguousCode: { color: "warning", icon: Copy, haptic: "warning", isUnmatched: true },
   refused: { color: "danger", icon: Ban, haptic: "error", needsDecision: true },
   cannotCheck: { color: "held", icon: WifiOff, haptic: "warning", needsDecision: true },
   undone: { color: "textMuted", icon: Undo2, haptic: "impact" },

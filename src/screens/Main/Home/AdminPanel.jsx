@@ -31,9 +31,11 @@ const AdminPanel = () => {
   const navigation = useNavigation();
   const { Gradient } = useAdapters();
   const { formatNight } = useFormatters();
-  const now = useNow();
+  const businessDate = getBusinessDate(useNow());
   const { data: pendingReservations } = useResource("pendingReservations");
   const pendingText = describePending(t, pendingReservations);
+  // Home stays mounted for the whole session, which keeps the door's offline list loaded.
+  useResource("nightReservations", { businessDate });
 
   return (
     <View style={styles.panel}>
@@ -46,7 +48,7 @@ const AdminPanel = () => {
       >
         <View style={styles.texts}>
           <AppText variant="overline" color="vip">
-            {formatNight(getBusinessDate(now))}
+            {formatNight(businessDate)}
           </AppText>
           <AppText variant="heading">{t("home.adminArea")}</AppText>
           <AppText variant="small">{pendingText}</AppText>

@@ -10,14 +10,14 @@ import Icon from "@components/Icon";
 import { DOOR_OUTCOMES } from "./doorOutcomes";
 
 const LAYOUTS = {
-  full: { diameter: 112, haloWidth: 16, titleVariant: "display" },
-  compact: { diameter: 56, haloWidth: 8, titleVariant: "title" },
+  full: { diameter: 112, ringWidth: 16, titleVariant: "display" },
+  compact: { diameter: 56, ringWidth: 8, titleVariant: "title" },
 };
 
-const Verdict = ({ outcome, subtitle, isCompact }) => {
+const ResultHeading = ({ outcome, subtitle, isCompact }) => {
   const { t } = useTranslation();
   const { color, icon } = DOOR_OUTCOMES[outcome];
-  const { diameter, haloWidth, titleVariant } = isCompact ? LAYOUTS.compact : LAYOUTS.full;
+  const { diameter, ringWidth, titleVariant } = isCompact ? LAYOUTS.compact : LAYOUTS.full;
   const title = t(`door.titles.${outcome}`);
   const scale = useSharedValue(0.6);
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.value }] }));
@@ -28,11 +28,11 @@ const Verdict = ({ outcome, subtitle, isCompact }) => {
   }, [scale, title]);
 
   return (
-    <View style={styles.verdict}>
+    <View style={styles.heading}>
       <Animated.View
         style={[
           styles.circle,
-          { padding: haloWidth, marginBottom: haloWidth, backgroundColor: getTint(colors[color]) },
+          { padding: ringWidth, marginBottom: ringWidth, backgroundColor: getTint(colors[color]) },
           scaleStyle,
         ]}
       >
@@ -55,9 +55,9 @@ const Verdict = ({ outcome, subtitle, isCompact }) => {
   );
 };
 
-export default Verdict;
+export default ResultHeading;
 
 const styles = StyleSheet.create({
-  verdict: { alignItems: "center", gap: spacing.xs },
+  heading: { alignItems: "center", gap: spacing.xs },
   circle: { alignItems: "center", justifyContent: "center", borderRadius: radii.pill },
 });
