@@ -22,11 +22,11 @@ const Thumb = ({ x, width }) => {
 };
 
 /**
- * Options that do not fit scroll sideways.
+ * Options that do not fit scroll sideways. `isDense` fits more of them.
  *
  * @param {{ options: { value: string, label: string }[] }} props
  */
-const SegmentedControl = ({ options, value, onChange, label, style }) => {
+const SegmentedControl = ({ options, value, onChange, isDense = false, label, style }) => {
   const scrollRef = useRef(null);
   const isMotionReduced = useReducedMotion();
   const [layouts, createLayoutHandler] = useItemLayouts();
@@ -61,10 +61,10 @@ const SegmentedControl = ({ options, value, onChange, label, style }) => {
             aria-selected={option.value === value}
             onPress={() => onChange(option.value)}
             onLayout={createLayoutHandler(option.value)}
-            style={styles.segment}
+            style={[styles.segment, isDense && styles.denseSegment]}
           >
             <AppText
-              variant="label"
+              variant={isDense ? "smallStrong" : "label"}
               color={option.value === value ? "textInverse" : "textMuted"}
               numberOfLines={1}
             >
@@ -91,6 +91,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
+  denseSegment: { minWidth: sizes.touchTarget, paddingHorizontal: spacing.xs },
   thumb: {
     position: "absolute",
     top: THUMB_INSET,

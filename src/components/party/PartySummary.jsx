@@ -7,7 +7,7 @@ import Avatar from "../Avatar";
 import ReservationStatusTag from "../reservation/ReservationStatusTag";
 
 /** A party as staff see it in a list. `children` are further lines under the table and time. */
-const PartySummary = ({ reservation, hasStatus = false, children }) => {
+const PartySummary = ({ reservation, hasStatus = false, nameStyle, children }) => {
   const { t } = useTranslation();
   const { guestName, tableLabel, tableKind, startAt, guests, status } = reservation;
   const name = guestName || t("night.unnamedGuest");
@@ -16,7 +16,9 @@ const PartySummary = ({ reservation, hasStatus = false, children }) => {
     <View style={styles.summary}>
       <Avatar name={name} />
       <View style={styles.texts}>
-        <AppText variant="bodyStrong">{name}</AppText>
+        <AppText variant="bodyStrong" style={nameStyle}>
+          {name}
+        </AppText>
         <AppText variant="small" color="textMuted">
           <AppText variant="smallStrong" color={tableKind === "vip" ? "vip" : "text"}>
             {tableLabel}

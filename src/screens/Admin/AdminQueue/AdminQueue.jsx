@@ -2,12 +2,12 @@ import { useState } from "react";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import { useTranslation } from "react-i18next";
 import { getBusinessDate } from "@khazri/domain/businessDate";
-import AdminBadge from "@components/AdminBadge";
+import { getQueueStatus } from "@khazri/domain/queueRules";
+import AdminHeaderTag from "@components/admin/AdminHeaderTag";
 import BottomBar from "@components/BottomBar";
 import Button from "@components/Button";
 import ListSkeleton from "@components/ListSkeleton";
 import OfflineNotice from "@components/OfflineNotice";
-import OfflineTag from "@components/OfflineTag";
 import ResourceView from "@components/ResourceView";
 import Screen from "@components/Screen";
 import ScreenHeader from "@components/ScreenHeader";
@@ -18,6 +18,7 @@ import QueueList from "./QueueList";
 import QueueWalkInSheet from "./QueueWalkInSheet";
 
 const CLOCK_INTERVAL_MS = 5000;
+const WALK_IN_QUEUE_STATUSES = ["notOpenYet", "open"];
 
 const AdminQueue = () => {
   const { t } = useTranslation();
@@ -28,14 +29,11 @@ const AdminQueue = () => {
   const waitingIdsResource = useResource("waitingEntryIds", { businessDate });
   const settingsResource = useResource("reservationSettings");
   const settings = settingsResource.data;
+  const acceptsWalkIns =
+    Boolean(settings) && WALK_IN_QUEUE_STATUSES.includes(getQueueStatus(settings, now));
   const [isAddingWalkIn, setIsAddingWalkIn] = useState(false);
 
-  const header = (
-    <ScreenHeader
-      title={t("adminQueue.title")}
-      right={isOffline ? <OfflineTag /> : <AdminBadge />}
-    />
-  );
+  const header = <ScreenHeader title={t("adminQueue.title")} right={<AdminHeaderTag />} />;
 
   const footer = (
     <BottomBar>
@@ -43,7 +41,7 @@ const AdminQueue = () => {
       <Button
         icon={UserPlus}
         label={t("adminQueue.walkIn.title")}
-        isDisabled={isOffline || !settings}
+        isDisabled={isOffline || !acceptsWalkIns}
         onPress={() => setIsAddingWalkIn(true)}
       />
     </BottomBar>

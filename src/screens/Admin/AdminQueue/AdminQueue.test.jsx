@@ -5,6 +5,7 @@ import {
   buildAvailability,
   buildManagerProfile,
   buildQueueEntry,
+  buildSettings,
   buildTable,
   NOW,
 } from "@tests/app/support/builders";
@@ -18,10 +19,11 @@ const buildCalledEntry = (minutesAgo) =>
   buildQueueEntry({ state: "called", calledAt: NOW - minutesAgo * MINUTE_MS });
 
 /** T12 is free, T1 is reserved and T2 seats only 2. */
-const renderQueue = (entries, { waitingEntryIds = ["entry-1"], ...options } = {}) =>
+const renderQueue = (entries, { waitingEntryIds = ["entry-1"], settings, ...options } = {}) =>
   renderScreen(AdminQueue, {
     resources: {
       profile: buildManagerProfile(),
+      reservationSettings: buildSettings(settings),
       tables: [buildTable("T12"), buildTable("T1"), buildTable("T2", { seats: 2 })],
       [getNightKey("tableAvailability")]: [buildAvailability("T1")],
       [getNightKey("nightQueueEntries")]: entries,
@@ -50,6 +52,11 @@ describe("states", () => {
     await renderQueue([buildQueueEntry()], { isOffline: true });
     expect(getButton("Call in")).toBeDisabled();
     expect(getButton("Phone Leyla Məmmədova")).toBeEnabled();
+  });
+
+  test("a closed queue takes no walk-in", async () => {
+    await renderQueue([], { settings: { closedDates: ["2027-01-16"] } });
+    expect(getButton("Add a walk-in")).toBeDisabled();
   });
 
   test("says when guests can join", async () => {

@@ -16,9 +16,10 @@ const Night = () => {
   const [selectedDate, setSelectedDate] = useState(null);
   const businessDate = selectedDate ?? tonight;
   const reservationsResource = useResource("nightReservations", { businessDate });
-  // The door falls back on tonight's list when offline, so it stays loaded on any date.
-  useResource("nightReservations", { businessDate: tonight });
   const pendingCounts = usePendingCounts();
+
+  // Tonight is stored as null, so that the list follows the business date at the rollover.
+  const selectDate = (date) => setSelectedDate(date === tonight ? null : date);
 
   return (
     <Screen
@@ -28,7 +29,7 @@ const Night = () => {
           businessDate={businessDate}
           tonight={tonight}
           pendingCounts={pendingCounts}
-          onSelect={setSelectedDate}
+          onSelect={selectDate}
         />
       }
       footer={<NightBar businessDate={businessDate} />}
@@ -42,8 +43,9 @@ const Night = () => {
             tonight={tonight}
             banner={
               <OtherNightRequests
-                pendingCounts={pendingCounts.filter(([date]) => date !== businessDate)}
-                onSelect={setSelectedDate}
+                businessDate={businessDate}
+                pendingCounts={pendingCounts}
+                onSelect={selectDate}
               />
             }
           />

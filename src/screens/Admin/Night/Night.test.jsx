@@ -1,9 +1,16 @@
 import { screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
+import { MINUTE_MS } from "@khazri/domain/businessDate";
 import { getResourceKey } from "@redux/resourceKey";
 import { buildManagerProfile, buildReservation, parseBakuTime } from "@tests/app/support/builders";
 import { mockFunctions, rejectWithRefusal } from "@tests/app/support/mockFunctions";
-import { FAILED, LOADING, renderScreen } from "@tests/app/support/renderScreen";
+import {
+  advanceTime,
+  FAILED,
+  LOADING,
+  renderScreen,
+  SHEET_ANIMATION_MS,
+} from "@tests/app/support/renderScreen";
 import Night from "./Night";
 
 const getListKey = (businessDate) => getResourceKey("nightReservations", { businessDate });
@@ -107,6 +114,7 @@ test("the clock button opens the time picker", async () => {
 test.each([
   ["Check in", "confirmed", "Door", { reservationId: "reservation-1" }],
   ["Open bill", "seated", "Bill", { reservationId: "reservation-1" }],
+  ["View receipt", "billCompleted", "Bill", { reservationId: "reservation-1" }],
   ["Night summary", "seated", "NightSummary", { businessDate: "2027-01-16" }],
   ["Floor map", "seated", "NightMap", { businessDate: "2027-01-16" }],
 ])("%s with a %s party opens %s", async (label, status, name, params) => {
@@ -115,19 +123,55 @@ test.each([
   expect(getCurrentRoute()).toMatchObject({ name, params });
 });
 
-test("a request on another night is counted and leads to that night", async () => {
-  const mondayRequest = buildReservation({
-    status: "pending",
-    guestName: "Анна Каримова",
-    startAt: parseBakuTime("2027-01-18 23:00"),
+describe("other nights", () => {
+  const buildRequest = (startTime) =>
+    buildReservation({ id: startTime, status: "pending", startAt: parseBakuTime(startTime) });
+
+  const pickDate = async (user, title, date) => {
+    await user.press(getButton(title));
+    await user.press(getButton(date));
+    await advanceTime(SHEET_ANIMATION_MS);
+  };
+
+  const renderFriday = async (reservations) => {
+    const result = await renderNight([], {
+      resources: { [getListKey("2027-01-15")]: reservations },
+    });
+    await pickDate(result.user, /^Tonight/, / 15 Jan$/);
+    return result;
+  };
+
+  test("the requests banner leads through each night that has one", async () => {
+    const { user } = await renderNight([], {
+      resources: {
+        pendingReservations: ["2027-01-18 23:00", "2027-01-20 23:00"].map(buildRequest),
+        [getListKey("2027-01-18")]: [],
+      },
+    });
+    await user.press(getButton("2 to confirm on other nights, Mon 18 Jan"));
+    expect(getButton("1 to confirm on another night, Wed 20 Jan")).toBeOnTheScreen();
   });
-  const { user } = await renderNight([], {
-    resources: {
-      pendingReservations: [mondayRequest],
-      [getListKey("2027-01-18")]: [mondayRequest],
-    },
+
+  test("a past night counts its paid parties and no-shows", async () => {
+    await renderFriday([
+      buildReservation({ status: "billCompleted", guests: 5 }),
+      buildReservation({ id: "no-show", status: "noShow" }),
+    ]);
+    expect(screen.getByLabelText("Guests: 5")).toBeOnTheScreen();
+    expect(screen.getByLabelText("No-shows: 1")).toBeOnTheScreen();
   });
-  expect(screen.getByText("1 to confirm on another night")).toBeOnTheScreen();
-  await user.press(getButton("Mon 18 Jan · 1"));
-  expect(screen.getByText("Анна Каримова")).toBeOnTheScreen();
+
+  test("a past night's no-show cannot be checked in", async () => {
+    await renderFriday([buildReservation({ status: "noShow" })]);
+    expect(screen.getByText("Leyla Məmmədova")).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: "Check in" })).toBeNull();
+  });
+
+  test("after a return to tonight, the list follows the 12:00 rollover", async () => {
+    const { user } = await renderFriday([]);
+    await pickDate(user, /^Fri 15 Jan/, "Back to tonight");
+    jest.setSystemTime(parseBakuTime("2027-01-17 11:59"));
+    await advanceTime(2 * MINUTE_MS);
+    expect(getButton("Tonight · Sun 17")).toBeOnTheScreen();
+  });
 });

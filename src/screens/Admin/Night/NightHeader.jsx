@@ -1,12 +1,10 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { addDays } from "@khazri/domain/businessDate";
-import AdminBadge from "@components/AdminBadge";
+import AdminHeaderTag from "@components/admin/AdminHeaderTag";
 import Button from "@components/Button";
 import CalendarSheet from "@components/CalendarSheet";
-import OfflineTag from "@components/OfflineTag";
 import ScreenHeader from "@components/ScreenHeader";
-import useConnection from "@hooks/useConnection";
 import useFormatters from "@hooks/useFormatters";
 import useIsNarrowWindow from "./useIsNarrowWindow";
 
@@ -15,7 +13,6 @@ const MAX_DAYS_AHEAD = 366;
 const NightHeader = ({ businessDate, tonight, pendingCounts, onSelect }) => {
   const { t } = useTranslation();
   const { formatNight, getNightParts } = useFormatters();
-  const { isOffline } = useConnection();
   const [isCalendarVisible, setIsCalendarVisible] = useState(false);
   const isTonight = businessDate === tonight;
   const { weekday, day } = getNightParts(businessDate);
@@ -41,7 +38,7 @@ const NightHeader = ({ businessDate, tonight, pendingCounts, onSelect }) => {
       <ScreenHeader
         title={isTonight ? tonightTitle : formatNight(businessDate)}
         onTitlePress={() => setIsCalendarVisible(true)}
-        right={isOffline ? <OfflineTag /> : <AdminBadge />}
+        right={<AdminHeaderTag />}
       />
       <CalendarSheet
         isVisible={isCalendarVisible}

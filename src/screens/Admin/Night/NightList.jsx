@@ -18,10 +18,12 @@ import EmptyNightList from "./EmptyNightList";
 import NightCounts from "./NightCounts";
 import { filterByTab, getInitialTab, NIGHT_TABS } from "./nightTabs";
 import PartyCard from "./PartyCard";
+import useIsNarrowWindow from "./useIsNarrowWindow";
 
 const NightList = ({ reservations, businessDate, tonight, banner }) => {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
+  const isNarrow = useIsNarrowWindow();
   const [tab, setTab] = useState(() => getInitialTab(reservations));
   const [query, setQuery] = useState("");
   const declineSheet = useSheetState();
@@ -42,7 +44,10 @@ const NightList = ({ reservations, businessDate, tonight, banner }) => {
 
   const header = (
     <View style={styles.header}>
-      <NightCounts reservations={reservations} businessDate={businessDate} tonight={tonight} />
+      {/* A search hides the counts, so that the first match shows above the keyboard. */}
+      {!isSearching && (
+        <NightCounts reservations={reservations} businessDate={businessDate} tonight={tonight} />
+      )}
       <View style={styles.searchRow}>
         <View style={styles.search}>
           <SearchField value={query} placeholder={t("night.search")} onChangeText={setQuery} />
@@ -54,7 +59,9 @@ const NightList = ({ reservations, businessDate, tonight, banner }) => {
           onPress={() => navigate(routeNames.nightSummary, { businessDate })}
         />
       </View>
-      {!isSearching && <SegmentedControl options={tabOptions} value={tab} onChange={setTab} />}
+      {!isSearching && (
+        <SegmentedControl options={tabOptions} value={tab} isDense={isNarrow} onChange={setTab} />
+      )}
       <OfflineNotice message={t("night.offline")} />
       {!isSearching && banner}
     </View>

@@ -1,47 +1,64 @@
+import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import spacing from "@assets/spacing";
-import Chip from "@components/Chip";
-import ChipRow from "@components/ChipRow";
-import Notice from "@components/Notice";
+import { StyleSheet } from "react-native";
+import colors, { getTint } from "@assets/colors";
+import spacing, { radii, sizes } from "@assets/spacing";
+import AppText from "@components/AppText";
+import Icon from "@components/Icon";
 import { STATUS_APPEARANCES } from "@components/reservation/statusAppearance";
+import Touchable from "@components/Touchable";
 import useFormatters from "@hooks/useFormatters";
 
-/** @param {{ pendingCounts: [string, number][] }} props See usePendingCounts. */
-const OtherNightRequests = ({ pendingCounts, onSelect }) => {
+/**
+ * Leads to the next night with a request after `businessDate`; from the last one, to the first.
+ *
+ * @param {{ pendingCounts: [string, number][] }} props See usePendingCounts.
+ */
+const OtherNightRequests = ({ businessDate, pendingCounts, onSelect }) => {
   const { t } = useTranslation();
   const { formatNight } = useFormatters();
-  const totalCount = pendingCounts.reduce((sum, [, count]) => sum + count, 0);
+  const otherCounts = pendingCounts.filter(([date]) => date !== businessDate);
 
-  if (totalCount === 0) {
+  if (otherCounts.length === 0) {
     return null;
   }
+
+  const [nextDate] = otherCounts.find(([date]) => date > businessDate) ?? otherCounts[0];
+  const message = t("night.pendingOnOtherNights", {
+    count: otherCounts.reduce((sum, [, count]) => sum + count, 0),
+  });
+
   return (
-    <View style={styles.requests}>
-      <Notice
-        {...STATUS_APPEARANCES.pending}
-        message={t("night.pendingOnOtherNights", { count: totalCount })}
-        style={styles.notice}
-      />
-      <View style={styles.chips}>
-        <ChipRow isFullBleed={false}>
-          {pendingCounts.map(([businessDate, count]) => (
-            <Chip
-              key={businessDate}
-              label={`${formatNight(businessDate)} · ${count}`}
-              onPress={() => onSelect(businessDate)}
-            />
-          ))}
-        </ChipRow>
-      </View>
-    </View>
+    <Touchable
+      label={`${message}, ${formatNight(nextDate)}`}
+      onPress={() => onSelect(nextDate)}
+      style={styles.banner}
+    >
+      <Icon icon={STATUS_APPEARANCES.pending.icon} size={16} color="warning" />
+      <AppText variant="small" style={styles.message}>
+        {message}
+      </AppText>
+      <AppText variant="smallStrong" color="warning">
+        {formatNight(nextDate)}
+      </AppText>
+      <Icon icon={ChevronRight} size={16} color="warning" style={styles.chevron} />
+    </Touchable>
   );
 };
 
 export default OtherNightRequests;
 
 const styles = StyleSheet.create({
-  requests: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
-  notice: { width: "44%" },
-  chips: { flex: 1 },
+  banner: {
+    minHeight: sizes.touchTarget,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.chip,
+    backgroundColor: getTint(colors.warning),
+  },
+  message: { flex: 1 },
+  chevron: { marginHorizontal: -spacing.xs },
 });

@@ -12,7 +12,7 @@ const PartyActions = ({ reservation, isTonight, onDecline }) => {
   const { navigate } = useNavigation();
   const confirmAction = useServerAction(confirmReservation);
   const { id: reservationId, guestName, guestPhone, status } = reservation;
-  const isAwaited = status === "confirmed" || status === "noShow";
+  const canCheckIn = isTonight && (status === "confirmed" || status === "noShow");
 
   const confirmRequest = async () => {
     const { isSuccess, errorMessage } = await confirmAction.run({ reservationId });
@@ -39,7 +39,7 @@ const PartyActions = ({ reservation, isTonight, onDecline }) => {
           onPress={confirmRequest}
         />
       )}
-      {isAwaited && isTonight && (
+      {canCheckIn && (
         <PartyActionButton
           label={t("door.checkIn")}
           variant={status === "noShow" ? "secondary" : "primary"}
@@ -48,7 +48,7 @@ const PartyActions = ({ reservation, isTonight, onDecline }) => {
       )}
       {(status === "seated" || status === "billCompleted") && (
         <PartyActionButton
-          label={t("night.openBill")}
+          label={status === "seated" ? t("night.openBill") : t("night.viewReceipt")}
           variant={status === "seated" ? "primary" : "secondary"}
           onPress={() => navigate(routeNames.bill, { reservationId })}
         />

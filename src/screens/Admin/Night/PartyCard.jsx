@@ -2,7 +2,7 @@ import { memo } from "react";
 import { useNavigation } from "@react-navigation/native";
 import Clock from "lucide-react-native/icons/clock";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { isUpcomingStatus } from "@khazri/domain/reservationStatus";
 import spacing from "@assets/spacing";
 import IconButton from "@components/IconButton";
@@ -22,26 +22,21 @@ const PartyCard = ({ reservation, isTonight, hasStatus, onDecline, onChangeTime 
 
   return (
     <Surface testID={`party-${id}`} style={styles.card}>
-      <View style={styles.top}>
-        <Touchable
-          onPress={() => navigate(routeNames.reservationDetail, { reservationId: id })}
-          style={styles.summary}
-        >
-          <PartySummary reservation={reservation} hasStatus={hasStatus}>
-            <PartyDetails reservation={reservation} />
-          </PartySummary>
-        </Touchable>
-        {isUpcomingStatus(status) && (
-          <IconButton
-            icon={Clock}
-            variant="plain"
-            label={t("night.changeTime", { name: guestName })}
-            isDisabled={isOffline}
-            onPress={() => onChangeTime(reservation)}
-            style={styles.timeButton}
-          />
-        )}
-      </View>
+      <Touchable onPress={() => navigate(routeNames.reservationDetail, { reservationId: id })}>
+        <PartySummary reservation={reservation} hasStatus={hasStatus} nameStyle={styles.name}>
+          <PartyDetails reservation={reservation} />
+        </PartySummary>
+      </Touchable>
+      {isUpcomingStatus(status) && (
+        <IconButton
+          icon={Clock}
+          variant="plain"
+          label={t("night.changeTime", { name: guestName })}
+          isDisabled={isOffline}
+          onPress={() => onChangeTime(reservation)}
+          style={styles.timeButton}
+        />
+      )}
       {/* The key keeps a request in progress from following a recycled cell to another party. */}
       <PartyActions
         key={id}
@@ -57,7 +52,7 @@ export default memo(PartyCard);
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md, marginBottom: spacing.md },
-  top: { flexDirection: "row" },
-  summary: { flex: 1 },
-  timeButton: { marginTop: -spacing.sm, marginRight: -spacing.md },
+  // Only the name leaves room for the time button; the details use the card's full width.
+  name: { marginRight: spacing.xxl },
+  timeButton: { position: "absolute", top: spacing.xs, right: spacing.xs },
 });

@@ -36,7 +36,7 @@ const PartyDetails = ({ reservation }) => {
             minSpend > 0 && t("night.minimum", { amount: formatPrice(minSpend) }),
           ])}
         />
-        <DetailLine text={orderLines.map(formatLine).join(", ")} numberOfLines={2} />
+        <DetailLine text={joinParts(orderLines.map(formatLine))} numberOfLines={2} />
         {noteLine}
       </>
     );

@@ -4,7 +4,7 @@ import { isActiveStatus } from "@khazri/domain/reservationStatus";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import spacing from "@assets/spacing";
-import AdminBadge from "@components/AdminBadge";
+import AdminHeaderTag from "@components/admin/AdminHeaderTag";
 import BottomBar from "@components/BottomBar";
 import Button from "@components/Button";
 import HallBrowserSkeleton from "@components/floorPlan/HallBrowserSkeleton";
@@ -59,7 +59,7 @@ const NightMap = ({ navigation, route: { params } }) => {
       header={
         <ScreenHeader
           title={movingReservation ? t("floor.move.pickTable") : formatNight(businessDate)}
-          right={<AdminBadge />}
+          right={<AdminHeaderTag />}
         />
       }
       footer={moveBar}

@@ -59,7 +59,7 @@ describe("a party's table", () => {
 
   test.each([
     ["Open the reservation", "ReservationDetail"],
-    ["Open the bill", "Bill"],
+    ["Open bill", "Bill"],
   ])("%s goes to %s", async (buttonName, routeName) => {
     const reservations = [buildReservation({ status: "seated" })];
     const { pressButtons, getCurrentRoute } = await renderNightMap({ reservations });

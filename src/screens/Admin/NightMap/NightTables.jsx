@@ -10,8 +10,8 @@ import { presentToast } from "@utils/toast";
 import MoveSheet from "./MoveSheet";
 import PartyCounts from "./PartyCounts";
 import TableSheet from "./TableSheet";
+import TableWalkInSheet from "./TableWalkInSheet";
 import useTableSheets from "./useTableSheets";
-import WalkInSheet from "./WalkInSheet";
 
 /** The plan with each table's party, and the sheets that a table opens. `reservations` are active. */
 const NightTables = ({
@@ -86,7 +86,7 @@ const NightTables = ({
             onMove={(reservationId) => closeSheet(() => onStartMove(reservationId))}
             onSeatWalkIn={() => closeSheet(() => openSheet("walkIn", table))}
           />
-          <WalkInSheet {...getSheetProps("walkIn")} table={table} settings={settings} />
+          <TableWalkInSheet {...getSheetProps("walkIn")} table={table} settings={settings} />
           {movingReservation && (
             <MoveSheet
               {...getSheetProps("move")}

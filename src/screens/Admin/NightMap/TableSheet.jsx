@@ -5,7 +5,7 @@ import Sheet from "@components/Sheet";
 import useFormatters from "@hooks/useFormatters";
 import useServerAction from "@hooks/useServerAction";
 import { presentToast } from "@utils/toast";
-import PartyActions from "./PartyActions";
+import ReservedTableActions from "./ReservedTableActions";
 import VacantTableActions from "./VacantTableActions";
 
 const TableSheet = ({
@@ -43,7 +43,7 @@ const TableSheet = ({
       title={t("floor.table.title", { table: table.label })}
       subtitle={[
         t("floor.seatCount", { count: table.seats }),
-        t("floor.spokenMinimumSpend", { price: formatPrice(table.minSpend) }),
+        t("night.minimum", { amount: formatPrice(table.minSpend) }),
       ].join(" · ")}
       isDismissible={!blockAction.isPending}
       onClose={onClose}
@@ -53,7 +53,7 @@ const TableSheet = ({
       }}
     >
       {reservation ? (
-        <PartyActions reservation={reservation} onNavigate={onNavigate} onMove={onMove} />
+        <ReservedTableActions reservation={reservation} onNavigate={onNavigate} onMove={onMove} />
       ) : (
         <VacantTableActions
           businessDate={businessDate}

@@ -19,7 +19,7 @@ import useResource from "@hooks/useResource";
 import routeNames from "@navigation/routeNames";
 import { callPhone } from "@utils/externalLinks";
 
-const PartyActions = ({ reservation, onNavigate, onMove }) => {
+const ReservedTableActions = ({ reservation, onNavigate, onMove }) => {
   const { t } = useTranslation();
   const { formatArrivalTime, formatMoney } = useFormatters();
   const { isOffline } = useConnection();
@@ -32,7 +32,7 @@ const PartyActions = ({ reservation, onNavigate, onMove }) => {
       <Surface style={styles.card}>
         <View style={styles.row}>
           <Avatar name={guestName} photoUrl={photo?.photoUrl} size={52} />
-          <View style={styles.grow}>
+          <View style={styles.fill}>
             <AppText variant="section">{guestName}</AppText>
             <AppText variant="small" color="textMuted">
               {formatArrivalTime(reservation.startAt)} · {t("common.guestCount", { count: guests })}
@@ -41,13 +41,13 @@ const PartyActions = ({ reservation, onNavigate, onMove }) => {
           {Boolean(guestPhone) && (
             <IconButton
               icon={Phone}
-              label={t("floor.table.call", { name: guestName })}
+              label={t("night.phoneGuest", { name: guestName })}
               onPress={() => callPhone(guestPhone)}
             />
           )}
         </View>
         <View style={styles.row}>
-          <ReservationStatusTag status={status} style={styles.grow} />
+          <ReservationStatusTag status={status} style={styles.fill} />
           {reservation.total > 0 && (
             <AppText variant="figureSmall">{formatMoney(reservation.total)}</AppText>
           )}
@@ -58,7 +58,7 @@ const PartyActions = ({ reservation, onNavigate, onMove }) => {
         {isSeated && (
           <Button
             icon={ReceiptText}
-            label={t("floor.table.openBill")}
+            label={t("night.openBill")}
             onPress={() => onNavigate(routeNames.bill, { reservationId })}
           />
         )}
@@ -80,11 +80,11 @@ const PartyActions = ({ reservation, onNavigate, onMove }) => {
   );
 };
 
-export default PartyActions;
+export default ReservedTableActions;
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-  grow: { flex: 1 },
+  fill: { flex: 1 },
   buttons: { gap: spacing.sm },
 });
