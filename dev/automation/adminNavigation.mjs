@@ -10,9 +10,18 @@ export const closeSheet = async ({ page, t }) => {
   await waitForSheetToClose(page);
 };
 
-/** `section` is "members" or "club". Starts on Home. */
+export const pressTab = (page, name) => page.getByRole("tab", { name }).click();
+
+export const waitForHeading = (page, name) =>
+  page.getByRole("heading", { name, exact: true }).waitFor();
+
+/** Opens the night list. Starts on Home. */
+export const openAdminArea = ({ page, t }) =>
+  page.getByRole("button", { name: t("home.adminArea") }).click();
+
+/** `section` is "map", "scan", "members" or "club". Starts on Home. */
 export const openAdminSection = async ({ page, t }, section) => {
-  await page.getByRole("button", { name: t("home.adminArea") }).click();
+  await openAdminArea({ page, t });
   await pressButton(page, t(`night.bar.${section}`));
 };
 

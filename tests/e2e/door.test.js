@@ -6,26 +6,17 @@ import {
   database,
   getButton,
   getVisibleText,
-  openApp,
   openClubAllDay,
   readDocument,
-  signIn,
 } from "./support";
-import { findParty, openNightList, scanCode, typeCode } from "./support/adminArea";
+import { findParty, openDoorHostApp, scanCode, typeCode } from "./support/adminArea";
 import { getHeading } from "./support/wizard";
 
 const readReservation = (id) => readDocument(`reservations/${id}`);
-const addAnnasReservation = (fields) => addReservation({ database }, { userId: "anna", ...fields });
-
-const openNight = async () => {
-  const app = await openApp();
-  await signIn(app.page, "door");
-  await openNightList(app.page);
-  return app;
-};
+const addGuestReservation = (fields) => addReservation({ database }, { userId: "anna", ...fields });
 
 const openDoor = async () => {
-  const app = await openNight();
+  const app = await openDoorHostApp();
   await getButton(app.page, "Scan").click();
   return { app, page: app.page };
 };
@@ -33,7 +24,7 @@ const openDoor = async () => {
 beforeEach(() => openClubAllDay());
 
 test("a scanned QR code seats the party and names its table", async () => {
-  const { id, qrToken } = await addAnnasReservation();
+  const { id, qrToken } = await addGuestReservation();
   const { page } = await openDoor();
 
   await scanCode(page, qrToken);
@@ -44,7 +35,7 @@ test("a scanned QR code seats the party and names its table", async () => {
 });
 
 test("a second scan says since when the party is in", async () => {
-  const { id, qrToken } = await addAnnasReservation();
+  const { id, qrToken } = await addGuestReservation();
   await callFunctionAs("manager", "checkInReservation", {
     clientRequestId: "other-door",
     scannedCode: qrToken,
@@ -59,7 +50,7 @@ test("a second scan says since when the party is in", async () => {
 });
 
 test("a QR code saved before a cancellation is refused as cancelled", async () => {
-  const { id, qrToken } = await addAnnasReservation();
+  const { id, qrToken } = await addGuestReservation();
   const { page } = await openDoor();
   await callFunctionAs("manager", "cancelReservation", {
     reservationId: id,
@@ -86,7 +77,7 @@ test("guest after guest gets their own answer without a tap", async () => {
 });
 
 test("a pending reservation is confirmed and checked in at the door", async () => {
-  const { id, entryCode } = await addAnnasReservation({ status: "pending" });
+  const { id, entryCode } = await addGuestReservation({ status: "pending" });
   const { page } = await openDoor();
 
   await typeCode(page, entryCode.toLowerCase());
@@ -97,8 +88,8 @@ test("a pending reservation is confirmed and checked in at the door", async () =
 });
 
 test("a check-in from the list can be undone", async () => {
-  const reservation = await addAnnasReservation();
-  const { page } = await openNight();
+  const reservation = await addGuestReservation();
+  const { page } = await openDoorHostApp();
 
   await getButton(await findParty(page, reservation), "Check in").click();
   await getButton(page, "Undo check-in").click();
@@ -108,7 +99,7 @@ test("a check-in from the list can be undone", async () => {
 });
 
 test("an offline door cannot check and shows the last loaded list", async () => {
-  const { qrToken } = await addAnnasReservation();
+  const { qrToken } = await addGuestReservation();
   const { app, page } = await openDoor();
   await app.goOffline();
   await expect(getVisibleText(page, "Offline")).toBeVisible();
@@ -120,8 +111,23 @@ test("an offline door cannot check and shows the last loaded list", async () => 
   await expect(page.getByTestId("code-matches")).toContainText("Анна Каримова");
 });
 
+test("the last loaded list outlasts a return to Home while offline", async () => {
+  const reservation = await addGuestReservation();
+  const app = await openDoorHostApp();
+  const { page } = app;
+  await (await findParty(page, reservation)).waitFor();
+  await app.goOffline();
+  await expect(getVisibleText(page, "Offline")).toBeVisible();
+
+  await getButton(page, "Back").click();
+  await getButton(page, "Scan at the door").click();
+  await scanCode(page, reservation.qrToken);
+
+  await expect(page.getByTestId("code-matches")).toContainText("Анна Каримова");
+});
+
 test("a retry after a lost reply is not a second scan", async () => {
-  const { qrToken } = await addAnnasReservation();
+  const { qrToken } = await addGuestReservation();
   const { app, page } = await openDoor();
   app.dropNextResponse("checkInReservation");
 

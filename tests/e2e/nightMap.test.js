@@ -1,27 +1,16 @@
 import { RESERVATION_IDS } from "../../dev/seed/seedIds";
 import { getNightDate } from "../../dev/seed/seedTimes";
-import {
-  createTranslator,
-  findDocuments,
-  openApp,
-  openClubAllDay,
-  readDocument,
-  signIn,
-} from "./support";
-
-const getButton = (page, name) => page.getByRole("button", { name, exact: true });
-
-const getTable = (page, description) =>
-  page.getByRole("button", { name: new RegExp(`^${description},`) });
+import { findDocuments, getButton, openClubAllDay, readDocument } from "./support";
+import { openDoorHostApp } from "./support/adminArea";
+import { getHeading, getTable } from "./support/wizard";
 
 const openNightMap = async () => {
-  await openClubAllDay();
-  const { page } = await openApp();
-  await signIn(page, "door");
-  await page.getByRole("button", { name: /^Admin area/ }).click();
-  await getButton(page, createTranslator("en")("night.bar.map")).click();
+  const { page } = await openDoorHostApp();
+  await getButton(page, "Floor map").click();
   return page;
 };
+
+beforeEach(() => openClubAllDay());
 
 test("an admin blocks a table for tonight", async () => {
   const page = await openNightMap();
@@ -41,7 +30,7 @@ test("an admin moves a party to another table", async () => {
 
   await getTable(page, "T3, reserved, Nigar Əliyeva").click();
   await getButton(page, "Move to another table").click();
-  await expect(page.getByRole("heading", { name: "Pick the new table" })).toBeVisible();
+  await expect(getHeading(page, "Pick the new table")).toBeVisible();
   await getTable(page, "T12, free").click();
   await getButton(page, "Move to T12").click();
 

@@ -11,25 +11,20 @@ import {
   readDocument,
   signIn,
 } from "./support";
-import { findParty, openNightList } from "./support/adminArea";
-import { getHeading } from "./support/wizard";
+import { findParty, openDoorHostApp } from "./support/adminArea";
+import { getHeading, getQrCode } from "./support/wizard";
 
-const openHome = async (username) => {
-  const { page } = await openApp();
-  await signIn(page, username);
-  return page;
+/** Resolves with Anna's Home and the door host's night list. */
+const openGuestAndHostPages = async () => {
+  const { page: guestPage } = await openApp();
+  const [{ page: adminPage }] = await Promise.all([openDoorHostApp(), signIn(guestPage, "anna")]);
+  return { guestPage, adminPage };
 };
 
-const openNight = async () => {
-  const page = await openHome("door");
-  await openNightList(page);
-  return page;
-};
-
-/** Anna watches her pending request while staff have its card in front of them. */
+/** Opens Anna's pending request on her phone, and finds it in the night list. */
 const openRequest = async () => {
   const reservation = await addReservation({ database }, { userId: "anna", status: "pending" });
-  const [guestPage, adminPage] = await Promise.all([openHome("anna"), openNight()]);
+  const { guestPage, adminPage } = await openGuestAndHostPages();
   await getTab(guestPage, "Reservations").click();
   await guestPage.getByRole("button", { name: /T12.*Pending/ }).click();
   return { guestPage, adminPage, partyCard: await findParty(adminPage, reservation) };
@@ -42,7 +37,7 @@ test("confirming a request gives the guest their QR code", async () => {
 
   await getButton(partyCard, "Confirm").click();
 
-  await expect(guestPage.getByLabel("Entry QR code").filter({ visible: true })).toBeVisible();
+  await expect(getQrCode(guestPage)).toBeVisible();
 });
 
 test("the guest sees why a request was declined", async () => {
@@ -58,9 +53,9 @@ test("the guest sees why a request was declined", async () => {
 test("a request for another night is reached from tonight's list", async () => {
   const startAt = getNightTime(Date.now(), 8, "23:00");
   const { id } = await addReservation({ database }, { userId: "anna", status: "pending", startAt });
-  const page = await openNight();
+  const { page } = await openDoorHostApp();
 
-  await page.getByRole("button", { name: /^\w{3} \d+ \w{3} · 1$/ }).click();
+  await page.getByRole("button", { name: /^1 to confirm on another night/ }).click();
 
   await expect(page.getByTestId(`party-${id}`)).toContainText("Анна Каримова");
 });
@@ -70,7 +65,7 @@ test("every quick tap on a bill's line is saved", async () => {
     { database },
     { userId: "anna", status: "seated", items: { prosecco: 1 } },
   );
-  const page = await openNight();
+  const { page } = await openDoorHostApp();
   await getButton(await findParty(page, reservation), "Open bill").click();
 
   await getButton(page, "Increase: Prosecco").click({ clickCount: 4 });
@@ -80,7 +75,7 @@ test("every quick tap on a bill's line is saved", async () => {
 });
 
 test("a guest joins the queue, is called and is admitted to a table", async () => {
-  const [guestPage, adminPage] = await Promise.all([openHome("anna"), openNight()]);
+  const { guestPage, adminPage } = await openGuestAndHostPages();
   await getButton(adminPage, "Queue").click();
   const entryCard = adminPage.getByTestId(/^queue-entry-/).filter({ hasText: "Анна Каримова" });
 

@@ -1,9 +1,18 @@
+import { openApp, signIn } from "./index";
 import { getButton } from "./navigation";
 
 /** From Home, opens tonight's list. */
 export const openNightList = async (page) => {
   await page.getByRole("button", { name: /^Admin area/ }).click();
   await page.getByRole("tab", { name: /^To confirm/ }).waitFor();
+};
+
+/** Opens tonight's list on a new phone, signed in as the door host. */
+export const openDoorHostApp = async () => {
+  const app = await openApp();
+  await signIn(app.page, "door");
+  await openNightList(app.page);
+  return app;
 };
 
 /** Searches the night's list and returns the card of `reservation`. */
