@@ -14,11 +14,7 @@ export default [
     },
     run: async (context) => {
       const { page, app, t, capture } = context;
-      await page.getByRole("button", { name: t("home.adminArea") }).waitFor();
-      app.stallBackend();
       await openAdminArea(context);
-      await capture("night-loading");
-      app.restoreBackend();
       await page.getByTestId(`party-${RESERVATION_IDS.tonightPending}`).waitFor();
       await capture("night-to-confirm");
       for (const tab of ["expected", "seated", "done"]) {

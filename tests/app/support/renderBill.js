@@ -1,10 +1,9 @@
-import { screen } from "@testing-library/react-native";
 import { getResourceKey } from "@redux/resourceKey";
 import Bill from "@screens/Admin/Bill/Bill";
 import { buildManagerProfile, buildMemberCard, buildReservation } from "./builders";
-import { advanceTime, renderScreen } from "./renderScreen";
+import { pressButtonsInOrder } from "./pressButtonsInOrder";
+import { renderScreen } from "./renderScreen";
 
-const SHEET_ANIMATION_MS = 1000;
 const params = { reservationId: "reservation-1" };
 const reservationKey = getResourceKey("reservation", params);
 
@@ -29,11 +28,6 @@ export const renderBill = async ({
   return {
     ...result,
     deliverReservation: (data) => result.deliverResource(reservationKey, data),
-    pressButtons: async (...names) => {
-      for (const name of names) {
-        await result.user.press(screen.getByRole("button", { name }));
-        await advanceTime(SHEET_ANIMATION_MS);
-      }
-    },
+    pressButtons: (...names) => pressButtonsInOrder(result.user, names),
   };
 };

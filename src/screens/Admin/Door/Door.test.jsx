@@ -80,6 +80,18 @@ describe("answers", () => {
     expect(door.getCurrentRoute().name).toBe("Night");
   });
 
+  test("a party whose table is taken leads to the floor map", async () => {
+    const door = await renderDoor(() =>
+      rejectWithRefusal("tableTaken", "Taken.", { reservationId }),
+    );
+    await door.scanCode();
+    await door.user.press(getButton("Floor map"));
+    expect(door.getCurrentRoute()).toMatchObject({
+      name: "NightMap",
+      params: { businessDate: "2027-01-16" },
+    });
+  });
+
   test("shows progress until the server answers", async () => {
     const { scanCode } = await renderDoor(() => new Promise(() => {}));
     await scanCode();

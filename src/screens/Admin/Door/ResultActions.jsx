@@ -13,7 +13,7 @@ import routeNames from "@navigation/routeNames";
 import DismissCountdown from "./DismissCountdown";
 import { DOOR_OUTCOMES } from "./doorOutcomes";
 
-const ResultActions = ({ check, onNext }) => {
+const ResultActions = ({ check, reservation, onNext }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isOffline } = useConnection();
@@ -69,6 +69,16 @@ const ResultActions = ({ check, onNext }) => {
               label={t("door.openList")}
               variant="secondary"
               onPress={() => navigation.popTo(routeNames.night)}
+              style={styles.button}
+            />
+          )}
+          {outcome === "refused" && reservation && (
+            <Button
+              label={t("night.bar.map")}
+              variant="secondary"
+              onPress={() =>
+                navigation.navigate(routeNames.nightMap, { businessDate: reservation.businessDate })
+              }
               style={styles.button}
             />
           )}

@@ -28,7 +28,7 @@ const ResultView = ({ check, reservation, onNext }) => {
       <Screen
         glow={color}
         header={<DoorHeader />}
-        footer={<ResultActions check={check} onNext={onNext} />}
+        footer={<ResultActions check={check} reservation={reservation} onNext={onNext} />}
         contentStyle={isCompact ? styles.compactContent : styles.content}
       >
         <ResultHeading outcome={outcome} subtitle={subtitle} isCompact={isCompact} />

@@ -4,13 +4,8 @@ import { MINUTE_MS } from "@khazri/domain/businessDate";
 import { getResourceKey } from "@redux/resourceKey";
 import { buildManagerProfile, buildReservation, parseBakuTime } from "@tests/app/support/builders";
 import { mockFunctions, rejectWithRefusal } from "@tests/app/support/mockFunctions";
-import {
-  advanceTime,
-  FAILED,
-  LOADING,
-  renderScreen,
-  SHEET_ANIMATION_MS,
-} from "@tests/app/support/renderScreen";
+import { pressButtonsInOrder } from "@tests/app/support/pressButtonsInOrder";
+import { advanceTime, FAILED, LOADING, renderScreen } from "@tests/app/support/renderScreen";
 import Night from "./Night";
 
 const getListKey = (businessDate) => getResourceKey("nightReservations", { businessDate });
@@ -127,17 +122,11 @@ describe("other nights", () => {
   const buildRequest = (startTime) =>
     buildReservation({ id: startTime, status: "pending", startAt: parseBakuTime(startTime) });
 
-  const pickDate = async (user, title, date) => {
-    await user.press(getButton(title));
-    await user.press(getButton(date));
-    await advanceTime(SHEET_ANIMATION_MS);
-  };
-
   const renderFriday = async (reservations) => {
     const result = await renderNight([], {
       resources: { [getListKey("2027-01-15")]: reservations },
     });
-    await pickDate(result.user, /^Tonight/, / 15 Jan$/);
+    await pressButtonsInOrder(result.user, [/^Tonight/, / 15 Jan$/]);
     return result;
   };
 
@@ -169,7 +158,7 @@ describe("other nights", () => {
 
   test("after a return to tonight, the list follows the 12:00 rollover", async () => {
     const { user } = await renderFriday([]);
-    await pickDate(user, /^Fri 15 Jan/, "Back to tonight");
+    await pressButtonsInOrder(user, [/^Fri 15 Jan/, "Back to tonight"]);
     jest.setSystemTime(parseBakuTime("2027-01-17 11:59"));
     await advanceTime(2 * MINUTE_MS);
     expect(getButton("Tonight · Sun 17")).toBeOnTheScreen();

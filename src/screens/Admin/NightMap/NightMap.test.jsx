@@ -7,11 +7,11 @@ import {
   buildTable,
 } from "@tests/app/support/builders";
 import { mockFunctions, rejectWithRefusal } from "@tests/app/support/mockFunctions";
-import { advanceTime, FAILED, LOADING, renderScreen } from "@tests/app/support/renderScreen";
+import { pressButtonsInOrder } from "@tests/app/support/pressButtonsInOrder";
+import { FAILED, LOADING, renderScreen } from "@tests/app/support/renderScreen";
 import NightMap from "./NightMap";
 
 const SATURDAY = "2027-01-16";
-const SHEET_ANIMATION_MS = 1000;
 
 /** Leyla's party of 4 has T12; T1 is free and T2 seats only 2. */
 const renderNightMap = async ({
@@ -35,13 +35,7 @@ const renderNightMap = async ({
     },
     ...options,
   });
-  const pressButtons = async (...names) => {
-    for (const name of names) {
-      await result.user.press(screen.getByRole("button", { name }));
-      await advanceTime(SHEET_ANIMATION_MS);
-    }
-  };
-  return { ...result, pressButtons };
+  return { ...result, pressButtons: (...names) => pressButtonsInOrder(result.user, names) };
 };
 
 describe("a party's table", () => {
