@@ -39,7 +39,7 @@ const buildOperationCases = ({ pendingId, seatedId, holdId, queueEntryId, topUpI
       note: "Birthday",
       memberCardId,
     },
-    { ...party, serviceChargeCancelled: true, discount: 100 },
+    { ...party, serviceChargeCancelled: true, discount: 100, isReplayOnly: true },
   ],
   cancelReservation: ["member", { reservationId: pendingId, cancellationReason: "Ill" }],
   updateGuestCount: ["member", { reservationId: pendingId, guests: 3 }],
