@@ -42,6 +42,9 @@ export default [
       await page.getByLabel(t("bill.payment.cardAmount"), { exact: true }).fill("120,50");
       await capture("bill-payment");
       await pressButton(page, t("common.continue"));
+      await page
+        .getByRole("button", { name: t("bill.payment.confirm"), disabled: false })
+        .waitFor();
       await capture("bill-review");
       await pressButton(page, t("bill.payment.confirm"));
       await page.getByText(t("bill.paid.message")).waitFor();
