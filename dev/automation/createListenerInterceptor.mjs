@@ -24,7 +24,7 @@ export const createListenerInterceptor = () => {
 
   const rewriteTarget = (target, database) => {
     const { targetId } = target;
-    if (exemptPaths.includes(getDocumentPath(target))) {
+    if (!outcome || exemptPaths.includes(getDocumentPath(target))) {
       return target;
     }
     if (outcome === "refused") {
@@ -57,9 +57,6 @@ export const createListenerInterceptor = () => {
       outcome = newOutcome;
       exemptPaths = [CONNECTION_PROBE_PATH, ...documentPaths];
     },
-
-    shouldRewrite: ({ method, url }) =>
-      outcome !== null && method === "POST" && url.includes("/Listen/channel"),
 
     rewriteBody: (body) =>
       body.replace(MESSAGE_FIELD_PATTERN, (field) =>

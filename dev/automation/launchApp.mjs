@@ -35,7 +35,6 @@ export const launchApp = async (
     proxy: { server: proxy.url, bypass: "<-loopback>" },
     ...contextOptions,
   });
-  context.on("close", proxy.close);
   context.setDefaultTimeout(DEFAULT_TIMEOUT_MS);
   await context.addInitScript(pageScripts.readOnlineStateFromCookie);
   await context.addInitScript(pageScripts.recordOpenedUrls);
@@ -58,7 +57,12 @@ export const launchApp = async (
     await page.evaluate(pageScripts.dispatchConnectivityEvents);
   };
 
-  await load();
+  const close = () => context.close().finally(proxy.close);
+
+  await load().catch(async (error) => {
+    await close();
+    throw error;
+  });
   return {
     page,
     errors,
@@ -80,6 +84,6 @@ export const launchApp = async (
     /** Runs `callback(fakes, argument)` in the page; it cannot use outer variables. */
     evaluateFakes: async (callback, argument) =>
       (await page.evaluateHandle(pageScripts.readFakes)).evaluate(callback, argument),
-    close: () => context.close(),
+    close,
   };
 };

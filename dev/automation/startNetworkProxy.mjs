@@ -4,6 +4,10 @@ import { Readable } from "node:stream";
 import { text } from "node:stream/consumers";
 import { HOST } from "../stack/settings.mjs";
 import { createListenerInterceptor } from "./createListenerInterceptor.mjs";
+import { createListenerTracker } from "./createListenerTracker.mjs";
+
+const isListenRequest = ({ url, method }) =>
+  url.includes("/Listen/channel") && method !== "OPTIONS";
 
 /** Calls `onResponse` with the upstream response, and closes `response` if either side fails. */
 const forwardRequest = (request, response, onResponse) => {
@@ -14,11 +18,12 @@ const forwardRequest = (request, response, onResponse) => {
   request.pipe(upstreamRequest);
 };
 
-/** Returns a copy of `request` whose body is the result of `rewriteBody`. */
+/** Returns a copy of `request` whose `body` is the result of `rewriteBody`. */
 const rewriteRequest = async (request, rewriteBody) => {
   const body = rewriteBody(await text(request));
+  const { url, method } = request;
   const headers = { ...request.headers, "content-length": Buffer.byteLength(body) };
-  return Object.assign(Readable.from(body), { url: request.url, method: request.method, headers });
+  return Object.assign(Readable.from(Buffer.from(body)), { url, method, headers, body });
 };
 
 const relayResponse = (upstreamResponse, response) => {
@@ -50,6 +55,7 @@ export const startNetworkProxy = async (ports) => {
   const calledFunctions = [];
   const listenerInterceptor = createListenerInterceptor();
   const backendTraffic = new EventEmitter();
+  const listenerTracker = createListenerTracker();
   let backendState = "reachable";
   let latencyMs = 0;
   let stalledHandlers = [];
@@ -62,6 +68,9 @@ export const startNetworkProxy = async (ports) => {
     if (backendState === "stalled") {
       stalledHandlers.push(() => response.destroyed || handleBackendRequest(request, response));
       return;
+    }
+    if (isListenRequest(request)) {
+      listenerTracker.recordRequest(request);
     }
     const { port, pathname } = new URL(request.url);
     const isCall = Number(port) === ports.functionsPort && request.method === "POST";
@@ -81,21 +90,25 @@ export const startNetworkProxy = async (ports) => {
     });
   };
 
+  const scheduleBackendRequest = (request, response) =>
+    setTimeout(() => response.destroyed || handleBackendRequest(request, response), latencyMs);
+
   const server = createServer((request, response) => {
     const host = URL.parse(request.url)?.host;
     if (host === previewHost) {
       forwardRequest(request, response, (upstream) => relayResponse(upstream, response));
     } else if (!backendHosts.includes(host)) {
       response.destroy();
-    } else if (listenerInterceptor.shouldRewrite(request)) {
+    } else if (request.url.includes("TYPE=terminate")) {
+      // A terminated channel would no longer accept the requests of removeListeners.
+      response.end();
+    } else if (isListenRequest(request) && request.method === "POST") {
       rewriteRequest(request, listenerInterceptor.rewriteBody).then(
-        (rewrittenRequest) => handleBackendRequest(rewrittenRequest, response),
+        (rewrittenRequest) => scheduleBackendRequest(rewrittenRequest, response),
         () => response.destroy(),
       );
-    } else if (latencyMs > 0) {
-      setTimeout(() => response.destroyed || handleBackendRequest(request, response), latencyMs);
     } else {
-      handleBackendRequest(request, response);
+      scheduleBackendRequest(request, response);
     }
   });
   await once(server.listen(0, HOST), "listening");
@@ -138,6 +151,7 @@ export const startNetworkProxy = async (ports) => {
     close: () => {
       server.close();
       server.closeAllConnections();
+      return listenerTracker.removeListeners();
     },
   };
 };

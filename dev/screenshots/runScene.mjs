@@ -1,4 +1,5 @@
 import path from "node:path";
+import { findControlDefects } from "../automation/findControlDefects.mjs";
 import { findTextDefects } from "../automation/findTextDefects.mjs";
 import { launchApp } from "../automation/launchApp.mjs";
 import { signIn } from "../automation/signIn.mjs";
@@ -18,12 +19,13 @@ export const runScene = async ({ scene, variant, browser, backend, ports }) => {
   const app = await launchApp(browser, ports, appOptions);
   const { page } = app;
   const t = createTranslator(language);
-  const textDefects = [];
+  const screenDefects = [];
 
   const capture = async (name) => {
     await waitForStableScreen({ page, t }, { isLoading: name.endsWith("-loading") });
     await page.screenshot({ path: path.join("screenshots", variant.name, `${name}.png`) });
-    textDefects.push(...(await findTextDefects(page)).map((defect) => `${name}: ${defect}`));
+    const defects = [...(await findTextDefects(page)), ...(await findControlDefects(page))];
+    screenDefects.push(...defects.map((defect) => `${name}: ${defect}`));
   };
 
   try {
@@ -31,7 +33,7 @@ export const runScene = async ({ scene, variant, browser, backend, ports }) => {
       await signIn(page, scene.username);
     }
     await scene.run({ ...backend, app, page, language, t, capture });
-    const defects = new Set([...app.errors, ...textDefects]);
+    const defects = new Set([...app.errors, ...screenDefects]);
     if (defects.size > 0) {
       throw new Error(`The scene has defects:\n${[...defects].join("\n")}`);
     }

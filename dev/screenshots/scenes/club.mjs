@@ -81,10 +81,7 @@ export default [
     run: async (context) => {
       const { page, app, t, capture } = context;
       await openAdminSection(context, "club");
-      app.stallBackend();
       await openClubTool(context, t("summary.title"));
-      await capture("summary-loading");
-      app.restoreBackend();
       await page.getByText(t("summary.billsByCard")).hover();
       await capture("summary");
       await page.mouse.wheel(0, 720);

@@ -90,7 +90,7 @@ export default [
     username: "leyla",
     run: async ({ page, app, t, capture }) => {
       await openHistory(page, t);
-      await app.stallBackend();
+      app.interceptListeners("stalled");
       await showVisits(page, t);
       await capture("history-loading");
     },

@@ -58,10 +58,9 @@ export default [
       await pressButton(page, t("floor.pickNight"));
       await capture("map-calendar");
       await pressButton(page, t("ui.close"));
-      app.stallBackend();
+      app.interceptListeners("stalled");
       await page.getByRole("button", { name: t("floor.showNight", { night: "" }).trim() }).click();
       await capture("map-loading");
-      app.restoreBackend();
     },
   },
   {

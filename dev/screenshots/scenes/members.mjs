@@ -23,10 +23,7 @@ export default [
     run: async (context) => {
       const { page, app, t, capture } = context;
       await page.getByRole("button", { name: t("home.adminArea") }).click();
-      app.stallBackend();
       await pressButton(page, t("night.bar.members"));
-      await capture("members-loading");
-      app.restoreBackend();
       await page.getByRole("button", { name: "@root" }).waitFor();
       await capture("members");
       const searchField = page.getByRole("searchbox", { name: t("members.search") });

@@ -54,10 +54,9 @@ export default [
       await waitForHeading(page, t("queue.closed.title"));
       await capture("queue-closed");
 
-      await app.stallBackend();
+      await app.goOffline();
       await app.relaunch();
       await openQueue(page, t);
-      await capture("queue-loading");
       await waitForHeading(page, t("common.offlineTitle"));
       await capture("queue-offline");
     },

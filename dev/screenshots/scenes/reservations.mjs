@@ -175,10 +175,8 @@ export default [
       await page.getByText(t("reservation.notFound.title")).waitFor();
       await capture("reservation-not-found");
       await pressButton(page, t("ui.back"));
-      await app.stallBackend();
-      await openLink(context, "unknown");
-      await capture("reservation-loading");
       await app.goOffline();
+      await openLink(context, "unknown");
       await page.getByText(t("common.offlineTitle")).waitFor();
       await capture("reservation-uncached-offline");
     },

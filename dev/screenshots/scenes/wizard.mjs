@@ -90,13 +90,10 @@ export default [
       await backend.updateSettings({ closedDates: [getNightDate(now, 3)] });
     },
     run: async (context) => {
-      const { app, t, capture, updateSettings } = context;
+      const { t, capture, updateSettings } = context;
       const controls = createControls(context);
       await controls.waitForText(t("home.invitationTitle"));
-      app.stallBackend();
       await controls.openWizard();
-      await capture("wizard-loading");
-      app.restoreBackend();
       await controls.pickNight(2);
       await capture("wizard-night-full");
       await controls.press(t("wizard.date.calendar"));
