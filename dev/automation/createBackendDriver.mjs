@@ -3,13 +3,14 @@ import { FieldValue } from "firebase-admin/firestore";
 import { parseSnapshot, readDocument } from "../../functions/src/core/documents.js";
 import { seedQueue } from "../seed/seedClub.js";
 import { connectBackend } from "../stack/connectBackend.mjs";
+import { fetchFromEmulator } from "../stack/fetchFromEmulator.mjs";
 import { firebaseConfig, HOST } from "../stack/settings.mjs";
 import { TEST_PASSWORD } from "./signIn.mjs";
 
 const FUNCTIONS_REGION = "europe-west3";
 
 const postJson = async (url, body, headers) => {
-  const response = await fetch(url, {
+  const response = await fetchFromEmulator(url, {
     method: "POST",
     headers: { "Content-Type": "application/json", ...headers },
     body: JSON.stringify(body),

@@ -1,3 +1,5 @@
+import { fetchFromEmulator } from "../stack/fetchFromEmulator.mjs";
+
 const REMOVAL_TIMEOUT_MS = 2000;
 
 const createChannel = () => ({ url: null, messageCount: 0, targetIds: new Set() });
@@ -22,7 +24,11 @@ const removeTargets = ({ url, messageCount, targetIds }) => {
     body.set(`req${index}___data__`, JSON.stringify({ database, removeTarget })),
   );
   url.searchParams.set("RID", Number(url.searchParams.get("RID")) + 1);
-  return fetch(url, { method: "POST", body, signal: AbortSignal.timeout(REMOVAL_TIMEOUT_MS) });
+  return fetchFromEmulator(url, {
+    method: "POST",
+    body,
+    signal: AbortSignal.timeout(REMOVAL_TIMEOUT_MS),
+  });
 };
 
 /**

@@ -2,13 +2,14 @@ import { deleteApp, initializeApp } from "firebase-admin/app";
 import { getAuth } from "firebase-admin/auth";
 import { getFirestore } from "firebase-admin/firestore";
 import { seedClub } from "../seed/seedClub.js";
+import { fetchFromEmulator } from "./fetchFromEmulator.mjs";
 import { firebaseConfig, getEmulatorEnvironment, HOST } from "./settings.mjs";
 
 const { projectId } = firebaseConfig;
 
 const deleteEmulatorData = async (port, resourcePath) => {
   const url = `http://${HOST}:${port}/emulator/v1/projects/${projectId}/${resourcePath}`;
-  const response = await fetch(url, { method: "DELETE" }).catch((error) => {
+  const response = await fetchFromEmulator(url, { method: "DELETE" }).catch((error) => {
     throw new Error(`No emulator answers on port ${port}. Is the stack running?`, { cause: error });
   });
   if (!response.ok) {
