@@ -1,11 +1,6 @@
-import {
-  openAdminSection,
-  openClubTool,
-  waitForSheetToClose,
-} from "../../dev/automation/adminNavigation.mjs";
+import { openClubTool, waitForSheetToClose } from "../../dev/automation/adminNavigation.mjs";
 import {
   callFunctionAs,
-  createTranslator,
   findDocuments,
   getButton,
   getTab,
@@ -14,15 +9,9 @@ import {
   readDocument,
   signIn,
 } from "./support";
+import { openAdminSectionApp } from "./support/adminArea";
 
-const t = createTranslator("en");
-
-const openClub = async (username = "manager") => {
-  const { page } = await openApp();
-  await signIn(page, username);
-  await openAdminSection({ page, t }, "club");
-  return page;
-};
+const openClub = async (username) => (await openAdminSectionApp("club", username)).page;
 
 test("the booking switch blocks and reopens a guest's wizard", async () => {
   const { page: guestPage } = await openApp();

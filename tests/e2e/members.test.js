@@ -13,6 +13,7 @@ import {
   readDocument,
   signIn,
 } from "./support";
+import { openAdminSectionApp } from "./support/adminArea";
 
 const t = createTranslator("en");
 
@@ -23,16 +24,15 @@ const openSignedIn = async (username) => {
   return page;
 };
 
-const openMembers = async (username = "manager") => {
-  const page = await openSignedIn(username);
-  await openAdminSection({ page, t }, "members");
-  return page;
+const openIlqar = async (username) => {
+  const app = await openAdminSectionApp("members", username);
+  await openMember({ page: app.page, t }, "İlqar Qasımov");
+  return app;
 };
 
-const openIlqar = async (username) => {
-  const page = await openMembers(username);
-  await openMember({ page, t }, "İlqar Qasımov");
-  return page;
+const enterTopUp = async (page, amountText) => {
+  await getButton(page, "Top up").click();
+  await page.getByLabel("Amount").fill(amountText);
 };
 
 const confirmSheet = async (page, name) => {
@@ -49,7 +49,7 @@ const changeRole = async (page, roleName, confirmLabel) => {
 const readBalance = async () => (await readDocument("memberCards/ilqar-blue")).balance;
 
 test("every spelling of a name, phone or card finds the member", async () => {
-  const page = await openMembers();
+  const { page } = await openAdminSectionApp("members");
   const searchField = page.getByRole("searchbox", { name: "Name, phone or card" });
   for (const query of ["ilqar", "ILQAR", "ılqar", "QASIMOV", "qas il", "055 234", "7408"]) {
     await searchField.fill("nobody");
@@ -60,9 +60,8 @@ test("every spelling of a name, phone or card finds the member", async () => {
 });
 
 test("a top-up typed as 12,50 adds 1250 qəpik, and its reversal takes them back", async () => {
-  const page = await openIlqar();
-  await getButton(page, "Top up").click();
-  await page.getByLabel("Amount").fill("12,50");
+  const { page } = await openIlqar();
+  await enterTopUp(page, "12,50");
   await confirmSheet(page, "Add 12.50");
   expect(await readBalance()).toBe(16250);
 
@@ -72,29 +71,35 @@ test("a top-up typed as 12,50 adds 1250 qəpik, and its reversal takes them back
 });
 
 test("a top-up whose response was lost is checked after a relaunch and applied once", async () => {
-  const app = await openApp();
+  const app = await openIlqar();
   const { page } = app;
-  const openIlqarFromHome = async () => {
-    await openAdminSection({ page, t }, "members");
-    await openMember({ page, t }, "İlqar Qasımov");
-  };
-  await signIn(page, "manager", { rememberMe: true });
-  await openIlqarFromHome();
-  await getButton(page, "Top up").click();
-  await page.getByLabel("Amount").fill("50");
+  await enterTopUp(page, "50");
   await app.dropNextResponse("topUpCard");
   await page.getByRole("button", { name: /^Add 50/ }).click();
   await getButton(page, "Later").waitFor();
 
   await app.relaunch();
-  await openIlqarFromHome();
+  await openAdminSection({ page, t }, "members");
+  await openMember({ page, t }, "İlqar Qasımov");
   await getButton(page, "Check the result").click();
   await expect(getVisibleText(page, "It went through")).toBeVisible();
   expect(await readBalance()).toBe(20000);
 });
 
+test("a top-up that never arrived is checked, sent again and applied once", async () => {
+  const { page } = await openIlqar();
+  await enterTopUp(page, "50");
+  await page.route("**/topUpCard", (route) => route.abort(), { times: 1 });
+  await page.getByRole("button", { name: /^Add 50/ }).click();
+  await page.getByRole("dialog").getByRole("button", { name: "Check the result" }).click();
+  await getVisibleText(page, "It didn’t go through").waitFor();
+
+  await confirmSheet(page, "Add 50.00");
+  expect(await readBalance()).toBe(20000);
+});
+
 test("a top-up after issuing a card goes to the new card", async () => {
-  const page = await openIlqar();
+  const { page } = await openIlqar();
   await getButton(page, "New card").click();
   await page.getByLabel("Card number").fill("9940 5555 0000 1111");
   await confirmSheet(page, "Issue card");
@@ -104,7 +109,7 @@ test("a top-up after issuing a card goes to the new card", async () => {
 });
 
 test("a lost card is replaced and keeps its balance", async () => {
-  const page = await openIlqar("door");
+  const { page } = await openIlqar("door");
   await getButton(page, "Block").click();
   await confirmSheet(page, "Block card");
   await getButton(page, "Replace").click();
@@ -125,7 +130,7 @@ test("refunds stop at the amount that was spent", async () => {
     description: "Negroni",
   };
   await callFunctionAs("door", "chargeCard", charge);
-  const page = await openIlqar();
+  const { page } = await openIlqar();
   const paymentRow = page.getByRole("button", { name: /^Negroni/ });
   await paymentRow.click();
   await page.getByLabel("Amount").fill("25");
@@ -140,7 +145,7 @@ test("refunds stop at the amount that was spent", async () => {
 
 test("a password reset ends the member's session and the shared password signs them in", async () => {
   const memberPage = await openSignedIn("ilqar");
-  const page = await openIlqar();
+  const { page } = await openIlqar();
   await page.evaluate(() => {
     globalThis.navigator.share = async ({ text }) =>
       Object.assign(globalThis, { sharedText: text });
@@ -158,7 +163,7 @@ test("a password reset ends the member's session and the shared password signs t
 
 test("the admin role arrives and leaves without a new sign-in", async () => {
   const memberPage = await openSignedIn("ilqar");
-  const page = await openIlqar();
+  const { page } = await openIlqar();
   await getTab(page, "Account").click();
   await changeRole(page, "Restricted admin", "Make a restricted admin");
   await openAdminSection({ page: memberPage, t }, "members");
@@ -170,7 +175,7 @@ test("the admin role arrives and leaves without a new sign-in", async () => {
 });
 
 test("a restricted admin can charge a card but not top it up", async () => {
-  const page = await openIlqar("door");
+  const { page } = await openIlqar("door");
   await expect(getButton(page, "Top up")).toBeHidden();
   await getButton(page, "Charge").click();
   await page.getByLabel("Amount").fill("18");

@@ -1,4 +1,5 @@
-import { openApp, signIn } from "./index";
+import { openAdminSection } from "../../../dev/automation/adminNavigation.mjs";
+import { createTranslator, openApp, signIn } from "./index";
 import { getButton } from "./navigation";
 
 /** From Home, opens tonight's list. */
@@ -12,6 +13,14 @@ export const openDoorHostApp = async () => {
   const app = await openApp();
   await signIn(app.page, "door");
   await openNightList(app.page);
+  return app;
+};
+
+/** Opens `section` ("members" or "club") on a new phone, signed in as `username`. */
+export const openAdminSectionApp = async (section, username = "manager") => {
+  const app = await openApp();
+  await signIn(app.page, username, { rememberMe: true });
+  await openAdminSection({ page: app.page, t: createTranslator("en") }, section);
   return app;
 };
 

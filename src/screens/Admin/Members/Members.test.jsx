@@ -52,6 +52,15 @@ test.each([
   expect(screen.getByText("İlqar Qasımov")).toBeOnTheScreen();
 });
 
+test("passes the searched card digits to the member's screen", async () => {
+  const member = { ...buildMember("Anna"), searchTokens: ["7408"] };
+  const { user, getCurrentRoute } = await searchMembers("7408", {
+    [getSearchKey("7408")]: [member],
+  });
+  await user.press(screen.getByText("Anna"));
+  expect(getCurrentRoute().params.searchToken).toBe("7408");
+});
+
 test("leaves out a member who matches only one of two terms", async () => {
   await searchMembers("il qasimov", { [getSearchKey("qasimov")]: [buildMember("Emin Qasımov")] });
   expect(screen.getByText("No one found")).toBeOnTheScreen();
