@@ -14,13 +14,13 @@ export const createFakeNotifier = (initialState = INITIAL_STATE) => {
     stateListeners.forEach((listener) => listener());
   };
 
-  const display = (notification) => {
+  const displayNotification = (notification) => {
     if (state.permission === "granted") {
       updateState({ displayed: [...excludeId(state.displayed, notification.id), notification] });
     }
   };
 
-  const remove = (id) =>
+  const removeNotification = (id) =>
     updateState({
       displayed: excludeId(state.displayed, id),
       scheduled: excludeId(state.scheduled, id),
@@ -36,13 +36,13 @@ export const createFakeNotifier = (initialState = INITIAL_STATE) => {
     },
     // Simulates a user who turns notifications on in the system settings.
     openSettings: async () => updateState({ permission: "granted" }),
-    show: async (notification) => display(notification),
+    show: async (notification) => displayNotification(notification),
     schedule: async (notification, time) =>
       updateState({
         scheduled: [...excludeId(state.scheduled, notification.id), { ...notification, time }],
       }),
     getScheduledIds: async () => state.scheduled.map((notification) => notification.id),
-    cancel: async (id) => remove(id),
+    cancel: async (id) => removeNotification(id),
     cancelAll: async () => updateState({ displayed: [], scheduled: [] }),
     onPress: (handler) => {
       pressHandlers.add(handler);
@@ -57,13 +57,13 @@ export const createFakeNotifier = (initialState = INITIAL_STATE) => {
     setPermission: (permission) => updateState({ permission }),
     deliverDueNotifications: (now) => {
       for (const notification of state.scheduled.filter(({ time }) => time <= now)) {
-        remove(notification.id);
-        display(notification);
+        removeNotification(notification.id);
+        displayNotification(notification);
       }
     },
     pressNotification: (id) => {
       const { url } = state.displayed.find((notification) => notification.id === id);
-      remove(id);
+      removeNotification(id);
       pressHandlers.forEach((handler) => handler(url));
     },
   };

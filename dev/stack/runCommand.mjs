@@ -10,7 +10,7 @@ export const runCommand = async (main) => {
   const exitCallbacks = [];
   let isExiting = false;
 
-  const exit = async (exitCode, error) => {
+  const exitProcess = async (exitCode, error) => {
     if (isExiting) {
       return;
     }
@@ -24,13 +24,13 @@ export const runCommand = async (main) => {
   };
 
   for (const signal of STOP_SIGNALS) {
-    process.on(signal, () => exit(128 + constants.signals[signal]));
+    process.on(signal, () => exitProcess(128 + constants.signals[signal]));
   }
-  process.on("uncaughtException", (error) => exit(1, error));
+  process.on("uncaughtException", (error) => exitProcess(1, error));
 
   try {
-    await exit(await main({ onExit: (callback) => exitCallbacks.push(callback) }));
+    await exitProcess(await main({ onExit: (callback) => exitCallbacks.push(callback) }));
   } catch (error) {
-    await exit(1, error);
+    await exitProcess(1, error);
   }
 };

@@ -23,7 +23,7 @@ export const MENU_ICONS = [
   "dessert",
   "shisha",
 ];
-export const STANDING_TABLE_STATUSES = ["free", "unavailable"];
+const STANDING_TABLE_STATUSES = ["free", "unavailable"];
 export const MAX_ANNOUNCEMENT_TITLE_LENGTH = 80;
 export const MAX_ANNOUNCEMENT_BODY_LENGTH = 1000;
 export const MAX_CATEGORY_LENGTH = 40;
@@ -66,7 +66,7 @@ export const reservationSettingsSchema = v.pipe(
 );
 
 /** Builds the schema of `translations` from `{ fieldName: maxLength }`. Every part is optional. */
-export const createTranslationsSchema = (maxLengthByField) => {
+const createTranslationsSchema = (maxLengthByField) => {
   const fieldEntries = Object.entries(maxLengthByField).map(([fieldName, maxLength]) => [
     fieldName,
     createTextSchema(maxLength),

@@ -1,4 +1,4 @@
-export const DEFAULT_RESERVATION_SETTINGS = {
+const DEFAULT_RESERVATION_SETTINGS = {
   mobileReservationEnabled: false,
   openHour: 22,
   closeHour: 4,

@@ -37,7 +37,7 @@ const decodeText = (bytes) => {
 };
 
 /** Spreadsheets keep digits as text with a leading apostrophe, or as the formula ="…". */
-const cleanCell = (cell) =>
+const normalizeCell = (cell) =>
   cell
     .normalize("NFC")
     .replace(/\s+/g, " ")
@@ -52,7 +52,7 @@ const parseRows = (text) => {
   if (quoteError) {
     throw new OperatorError(`Row ${quoteError.row + 1}: ${quoteError.message}.`);
   }
-  return data.map((cells, index) => ({ rowNumber: index + 1, cells: cells.map(cleanCell) }));
+  return data.map((cells, index) => ({ rowNumber: index + 1, cells: cells.map(normalizeCell) }));
 };
 
 const assertUsableHeader = ({ rowNumber }, columns, ignoredHeaders) => {

@@ -15,7 +15,7 @@ import { assertNoProblems, isSameName } from "./parseMemberFile.js";
 const readFields = async (collection, fieldNames) =>
   (await collection.select(...fieldNames).get()).docs.map(parseSnapshot);
 
-const indexBy = (documents, fieldName) =>
+const mapByField = (documents, fieldName) =>
   new Map(
     documents
       .filter((document) => document[fieldName])
@@ -36,10 +36,10 @@ const readStoredMembers = async (database) => {
     cardNumbersByUserId.set(userId, [...(cardNumbersByUserId.get(userId) ?? []), cardNumber]);
   }
   return {
-    usersById: indexBy(users, "id"),
-    usersByPhone: indexBy(users, "phone"),
-    usersByUsername: indexBy(users, "username"),
-    cardsByNumber: indexBy(cards.flatMap(listCardVersions), "cardNumber"),
+    usersById: mapByField(users, "id"),
+    usersByPhone: mapByField(users, "phone"),
+    usersByUsername: mapByField(users, "username"),
+    cardsByNumber: mapByField(cards.flatMap(listCardVersions), "cardNumber"),
     cardNumbersByUserId,
   };
 };

@@ -10,7 +10,7 @@ import { OperatorError } from "../support/operatorError.js";
 
 const LENGTH_RULE = `The password must have ${MIN_PASSWORD_LENGTH} to ${MAX_PASSWORD_LENGTH} characters.`;
 
-const promptTwice = async () => {
+const promptPasswordTwice = async () => {
   try {
     const password = await promptPassword({
       message: "New password:",
@@ -35,4 +35,5 @@ const readFirstLine = async () => {
 };
 
 /** Prompts on a terminal, or reads a pipe. An argument would stay in the shell's history. */
-export const readNewPassword = () => (process.stdin.isTTY ? promptTwice() : readFirstLine());
+export const readNewPassword = () =>
+  process.stdin.isTTY ? promptPasswordTwice() : readFirstLine();

@@ -45,7 +45,7 @@ const readTemporaryPassword = () => {
 };
 
 const callNow = (operationName, caller, data) =>
-  server.call(operationName, caller, data, { now: Date.now() });
+  server.callOperation(operationName, caller, data, { now: Date.now() });
 
 /** Returns the caller whose ID token the custom token of `response` would be exchanged for. */
 const getCaller = async ({ customToken }) => {

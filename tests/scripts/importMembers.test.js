@@ -150,7 +150,10 @@ describe("a second run", () => {
 
   test("does not duplicate a member whose name and phone have changed", async () => {
     const changes = { displayName: "Əli M.", phone: "0994567890" };
-    await server.call("updateMember", manager, { userId: (await findAli()).id, ...changes });
+    await server.callOperation("updateMember", manager, {
+      userId: (await findAli()).id,
+      ...changes,
+    });
 
     await expectNoChange();
   });
@@ -158,7 +161,7 @@ describe("a second run", () => {
   test("does not restore a deleted account", async () => {
     const ali = await findAli();
     await server.database.doc(`users/${ali.id}`).update({ mustChangePassword: false });
-    await server.call("deleteAccount", ali, { password: readFirstPassword() });
+    await server.callOperation("deleteAccount", ali, { password: readFirstPassword() });
 
     await expectNoChange();
   });
@@ -168,7 +171,7 @@ test("does not import a card again after it was replaced", async () => {
   importRows([ALI_ROW]);
   const userId = (await findAli()).id;
   const [card] = await readCards(userId);
-  await server.call("replaceCard", manager, {
+  await server.callOperation("replaceCard", manager, {
     clientRequestId: "request-1",
     memberCardId: card.id,
   });

@@ -26,7 +26,7 @@ const server = setUpEmptyProject();
 
 const getSeedContext = () => ({ database: server.database, now: NOW });
 const callOperation = (operationName, caller, data, now = NOW) =>
-  server.call(operationName, caller, data, { now });
+  server.callOperation(operationName, caller, data, { now });
 const readReservation = (reservationId) => server.readDocument(`reservations/${reservationId}`);
 
 beforeEach(() => seedClub(getSeedContext()));

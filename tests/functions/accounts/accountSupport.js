@@ -28,7 +28,7 @@ export const setUpAccountServer = () => {
 };
 
 export const requestSession = (server, loginIdentifier, password, options) =>
-  server.call("createSession", null, { loginIdentifier, password }, options);
+  server.callOperation("createSession", null, { loginIdentifier, password }, options);
 
 /** Resolves with "accepted", or with the refusal's error code. */
 export const getSignInOutcome = (...parameters) => getErrorCode(requestSession(...parameters));

@@ -12,7 +12,7 @@ const NEW_PASSWORD = "south wind 28";
 const server = setUpAccountServer();
 
 const changePassword = (overrides, options) =>
-  server.call(
+  server.callOperation(
     "changePassword",
     member,
     { currentPassword: PASSWORD, newPassword: NEW_PASSWORD, ...overrides },
@@ -29,13 +29,15 @@ test("replaces the password", async () => {
 test("revokes earlier sessions", async () => {
   await changePassword({}, { now: DEFAULT_NOW + 5000 });
 
-  expect(await getErrorCode(server.call("removeProfilePhoto", member))).toBe("sessionRevoked");
+  expect(await getErrorCode(server.callOperation("removeProfilePhoto", member))).toBe(
+    "sessionRevoked",
+  );
 });
 
 test("keeps valid a session that starts in the second of the change", async () => {
   await changePassword({}, { now: DEFAULT_NOW + 999 });
 
-  expect(await getErrorCode(server.call("removeProfilePhoto", member))).toBe("accepted");
+  expect(await getErrorCode(server.callOperation("removeProfilePhoto", member))).toBe("accepted");
 });
 
 test("returns a token for the caller", async () => {

@@ -12,10 +12,11 @@ const QUEUE_TIME = { now: parseBakuTime("2027-01-16 22:00") };
 
 const server = setUpAccountServer();
 
-const deleteAccount = (password = PASSWORD) => server.call("deleteAccount", member, { password });
+const deleteAccount = (password = PASSWORD) =>
+  server.callOperation("deleteAccount", member, { password });
 
 const bookTable = async () => {
-  const { reservationId } = await server.call("createReservation", member, {
+  const { reservationId } = await server.callOperation("createReservation", member, {
     clientRequestId: "booking",
     tableId: "T12",
     startAt: toIsoTime("2027-01-16 23:00"),
@@ -27,11 +28,15 @@ const bookTable = async () => {
 };
 
 const issueFundedCard = async () => {
-  const { memberCardId } = await server.call("issueCard", manager, {
+  const { memberCardId } = await server.callOperation("issueCard", manager, {
     clientRequestId: "card",
     userId: member.id,
   });
-  await server.call("topUpCard", manager, { clientRequestId: "top", memberCardId, amount: 5000 });
+  await server.callOperation("topUpCard", manager, {
+    clientRequestId: "top",
+    memberCardId,
+    amount: 5000,
+  });
   return `memberCards/${memberCardId}`;
 };
 
@@ -57,7 +62,10 @@ test("deletes the Auth user", async () => {
 test("frees the phone and username for a new member", async () => {
   await deleteAccount();
 
-  const request = server.call("createMember", manager, { ...member, clientRequestId: "again" });
+  const request = server.callOperation("createMember", manager, {
+    ...member,
+    clientRequestId: "again",
+  });
 
   expect(await getErrorCode(request)).toBe("accepted");
 });
@@ -72,7 +80,7 @@ test("cancels a reservation and frees its table", async () => {
 });
 
 test("releases a held table", async () => {
-  await server.call("holdTable", member, { tableId: "T12", businessDate: "2027-01-16" });
+  await server.callOperation("holdTable", member, { tableId: "T12", businessDate: "2027-01-16" });
 
   await deleteAccount();
 
@@ -80,7 +88,7 @@ test("releases a held table", async () => {
 });
 
 test("leaves the queue", async () => {
-  await server.call("joinQueue", member, { guestCount: 2 }, QUEUE_TIME);
+  await server.callOperation("joinQueue", member, { guestCount: 2 }, QUEUE_TIME);
 
   await deleteAccount();
 
@@ -90,12 +98,20 @@ test("leaves the queue", async () => {
 test("leaves the name, phone and photo in no document", async () => {
   await bookTable();
   await issueFundedCard();
-  await server.call("setProfilePhoto", member, { photoBase64: "/9j/4AAA" });
-  const { queueEntryId } = await server.call("joinQueue", member, { guestCount: 2 }, QUEUE_TIME);
-  await server.call("callQueueEntry", manager, { queueEntryId }, QUEUE_TIME);
-  await server.call("setMemberRole", manager, { userId: member.id, role: "admin" });
+  await server.callOperation("setProfilePhoto", member, { photoBase64: "/9j/4AAA" });
+  const { queueEntryId } = await server.callOperation(
+    "joinQueue",
+    member,
+    { guestCount: 2 },
+    QUEUE_TIME,
+  );
+  await server.callOperation("callQueueEntry", manager, { queueEntryId }, QUEUE_TIME);
+  await server.callOperation("setMemberRole", manager, { userId: member.id, role: "admin" });
   const staffMember = { ...member, role: "admin" };
-  await server.call("setCardBlocked", staffMember, { memberCardId: "leyla-card", blocked: true });
+  await server.callOperation("setCardBlocked", staffMember, {
+    memberCardId: "leyla-card",
+    blocked: true,
+  });
 
   await deleteAccount();
 
@@ -125,7 +141,7 @@ test("refuses a wrong password and keeps the reservation", async () => {
 });
 
 test("refuses root", async () => {
-  const request = server.call("deleteAccount", root, { password: PASSWORD });
+  const request = server.callOperation("deleteAccount", root, { password: PASSWORD });
 
   expect(await getErrorCode(request)).toBe("rootProtected");
 });

@@ -6,7 +6,7 @@ const server = setUpTestServer();
 const buildJpeg = (byteCount) => Buffer.concat([Buffer.from("ffd8ffe0", "hex")], byteCount);
 
 const setPhoto = (bytes) =>
-  server.call("setProfilePhoto", guest, { photoBase64: bytes.toString("base64") });
+  server.callOperation("setProfilePhoto", guest, { photoBase64: bytes.toString("base64") });
 
 test("stores the photo as a data URI", async () => {
   await setPhoto(buildJpeg(6));
@@ -44,7 +44,7 @@ test("refuses the 11th photo within 15 minutes", async () => {
 test("removes the photo", async () => {
   await setPhoto(buildJpeg(6));
 
-  await server.call("removeProfilePhoto", guest);
+  await server.callOperation("removeProfilePhoto", guest);
 
   expect(await server.readDocument("userPhotos/leyla")).toBeNull();
 });

@@ -6,7 +6,7 @@ jest.mock("firebase-functions/logger");
 const server = setUpTestServer();
 
 const reportCrash = (overrides) =>
-  server.call("reportCrash", null, {
+  server.callOperation("reportCrash", null, {
     errorName: "TypeError",
     stack: "    at render (index.bundle:1:20)",
     platform: "android",

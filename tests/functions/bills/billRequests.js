@@ -6,7 +6,7 @@ export const BILL_TIME = parseBakuTime("2027-01-16 23:30");
 /** Returns requests on bills, each with a new clientRequestId. */
 export const createBillRequests = (server) => {
   const createRequest = (operationName, caller) => (reservationId, data) =>
-    server.call(
+    server.callOperation(
       operationName,
       caller,
       { clientRequestId: randomUUID(), reservationId, ...data },
@@ -15,7 +15,7 @@ export const createBillRequests = (server) => {
 
   /** Books two fruit platters: subtotal 10000, total 11000. T12's minimum spend is 25000. */
   const bookTable = async (tableId = "T12") => {
-    const { reservationId } = await server.call("createReservation", guest, {
+    const { reservationId } = await server.callOperation("createReservation", guest, {
       clientRequestId: randomUUID(),
       tableId,
       startAt: toIsoTime("2027-01-16 23:00"),

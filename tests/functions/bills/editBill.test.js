@@ -179,7 +179,7 @@ describe("adjustBill", () => {
 });
 
 test("cancelling a seated party is audited with the total that goes unpaid", async () => {
-  await server.call("cancelReservation", doorHost, { reservationId: billId });
+  await server.callOperation("cancelReservation", doorHost, { reservationId: billId });
 
   expect(await server.readCollection("auditEvents")).toContainEqual(
     expect.objectContaining({ action: "cancelReservation", actorId: "door", amount: 11000 }),

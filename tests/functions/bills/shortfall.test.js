@@ -13,16 +13,21 @@ beforeEach(async () => {
 });
 
 test("the shortfall follows a move to a table with a lower minimum spend", async () => {
-  await server.call("moveReservation", doorHost, { reservationId, tableId: "T2" }, options);
+  await server.callOperation(
+    "moveReservation",
+    doorHost,
+    { reservationId, tableId: "T2" },
+    options,
+  );
 
   expect(await readBill(reservationId)).toMatchObject({ subtotal: 25000, total: 27500 });
 });
 
 test("the shortfall follows a pre-order that grows after the check-in is undone", async () => {
-  await server.call("undoCheckIn", doorHost, { reservationId }, options);
+  await server.callOperation("undoCheckIn", doorHost, { reservationId }, options);
   const orderLines = [{ menuItemId: "platter", qty: 5 }];
 
-  await server.call("updatePreOrder", manager, { reservationId, orderLines }, options);
+  await server.callOperation("updatePreOrder", manager, { reservationId, orderLines }, options);
 
   expect(await readBill(reservationId)).toMatchObject({ subtotal: 90000, total: 99000 });
 });

@@ -4,7 +4,7 @@ import { doorHost, manager } from "../support/clubFixture.js";
 /** Returns requests on the fixture's card `leyla-card`, each with a new clientRequestId. */
 export const createCardRequests = (server) => {
   const sendPayment = (operationName, caller, data) =>
-    server.call(operationName, caller, {
+    server.callOperation(operationName, caller, {
       clientRequestId: randomUUID(),
       memberCardId: "leyla-card",
       ...data,
@@ -15,7 +15,7 @@ export const createCardRequests = (server) => {
     chargeCard: (amount, overrides) =>
       sendPayment("chargeCard", doorHost, { amount, ...overrides }),
     setCardBlocked: (blocked) =>
-      server.call("setCardBlocked", doorHost, { memberCardId: "leyla-card", blocked }),
+      server.callOperation("setCardBlocked", doorHost, { memberCardId: "leyla-card", blocked }),
     readBalance: async () => (await server.readDocument("memberCards/leyla-card")).balance,
   };
 };

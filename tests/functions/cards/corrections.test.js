@@ -7,10 +7,11 @@ import { createCardRequests } from "./cardRequests.js";
 const server = setUpTestServer();
 const { topUpCard, chargeCard, setCardBlocked, readBalance } = createCardRequests(server);
 
-const reverseTopUp = ({ transactionId }) => server.call("reverseTopUp", manager, { transactionId });
+const reverseTopUp = ({ transactionId }) =>
+  server.callOperation("reverseTopUp", manager, { transactionId });
 
 const refundTransaction = ({ transactionId }, amount, clientRequestId = randomUUID()) =>
-  server.call("refundTransaction", manager, { clientRequestId, transactionId, amount });
+  server.callOperation("refundTransaction", manager, { clientRequestId, transactionId, amount });
 
 const readTransaction = ({ transactionId }) => server.readDocument(`transactions/${transactionId}`);
 

@@ -7,7 +7,7 @@ import { DEFAULT_NOW, getErrorCode, setUpTestServer } from "../support/createTes
 const server = setUpTestServer();
 
 const issueCard = (overrides) =>
-  server.call("issueCard", doorHost, {
+  server.callOperation("issueCard", doorHost, {
     clientRequestId: randomUUID(),
     userId: "leyla",
     ...overrides,

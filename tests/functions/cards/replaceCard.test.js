@@ -11,7 +11,7 @@ const server = setUpTestServer();
 const { setCardBlocked, topUpCard } = createCardRequests(server);
 
 const replaceCard = (overrides) =>
-  server.call("replaceCard", doorHost, {
+  server.callOperation("replaceCard", doorHost, {
     clientRequestId: randomUUID(),
     memberCardId: "leyla-card",
     ...overrides,
@@ -33,7 +33,7 @@ test("a blocked card's balance is usable under the new number", async () => {
 test("the lost number finds no member", async () => {
   await replaceCard();
 
-  const lookup = server.call("findMemberByCard", doorHost, { cardNumber: LOST_NUMBER });
+  const lookup = server.callOperation("findMemberByCard", doorHost, { cardNumber: LOST_NUMBER });
 
   expect(await getErrorCode(lookup)).toBe("unknownCardNumber");
 });

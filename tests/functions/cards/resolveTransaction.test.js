@@ -6,10 +6,14 @@ const clientRequestId = "request-1";
 const server = setUpTestServer();
 
 const sendTopUp = () =>
-  server.call("topUpCard", manager, { clientRequestId, memberCardId: "leyla-card", amount: 5000 });
+  server.callOperation("topUpCard", manager, {
+    clientRequestId,
+    memberCardId: "leyla-card",
+    amount: 5000,
+  });
 
 const resolveTransaction = (caller = manager) =>
-  server.call("resolveTransaction", caller, { clientRequestId });
+  server.callOperation("resolveTransaction", caller, { clientRequestId });
 
 test("reports a committed request", async () => {
   await sendTopUp();

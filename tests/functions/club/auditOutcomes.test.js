@@ -16,7 +16,9 @@ beforeEach(async () => {
 /** Sends each of `requests` a second after the one before, and resolves with the last outcome. */
 const getLastOutcome = async (operationName, requests) => {
   for (const [index, request] of requests.entries()) {
-    await server.call(operationName, manager, request, { now: DEFAULT_NOW + index * 1000 });
+    await server.callOperation(operationName, manager, request, {
+      now: DEFAULT_NOW + index * 1000,
+    });
   }
   const events = await server.readCollection("auditEvents");
   return events.sort((first, second) => second.at - first.at)[0].outcome;

@@ -6,7 +6,7 @@ const server = setUpTestServer();
 
 describe("saveMenuItem", () => {
   const saveMenuItem = (overrides) =>
-    server.call("saveMenuItem", manager, {
+    server.callOperation("saveMenuItem", manager, {
       name: "Tea",
       category: "Soft",
       icon: "soft",
@@ -61,7 +61,7 @@ describe("saveMenuItem", () => {
 });
 
 test("floor staff can mark a menu item as sold out", async () => {
-  await server.call("setMenuItemAvailability", doorHost, {
+  await server.callOperation("setMenuItemAvailability", doorHost, {
     menuItemId: "prosecco",
     available: false,
   });
@@ -71,7 +71,7 @@ test("floor staff can mark a menu item as sold out", async () => {
 
 describe("sendAnnouncement", () => {
   const sendAnnouncement = (overrides) =>
-    server.call("sendAnnouncement", manager, {
+    server.callOperation("sendAnnouncement", manager, {
       clientRequestId: "jazz",
       title: "Jazz night",
       body: "Live from 22:00.",

@@ -5,7 +5,8 @@ import { DEFAULT_NOW, getErrorCode, setUpTestServer } from "../support/createTes
 const server = setUpTestServer();
 
 describe("updateReservationSettings", () => {
-  const updateSettings = (fields) => server.call("updateReservationSettings", manager, fields);
+  const updateSettings = (fields) =>
+    server.callOperation("updateReservationSettings", manager, fields);
 
   test("changes only the fields that it is given", async () => {
     await updateSettings({ serviceChargePct: 12.5 });
@@ -53,7 +54,7 @@ describe("updateReservationSettings", () => {
 
 describe("updateTable", () => {
   const updateTable = (overrides) =>
-    server.call("updateTable", manager, {
+    server.callOperation("updateTable", manager, {
       tableId: "T12",
       seats: 8,
       minSpend: 40000,

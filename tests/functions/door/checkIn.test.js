@@ -9,7 +9,7 @@ import {
 } from "../support/clubFixture.js";
 import { getErrorCode, setUpTestServer } from "../support/createTestServer.js";
 import {
-  atTime,
+  buildClockOptions,
   createReservationRequests,
   getRefusal,
   T12_AVAILABILITY_PATH,
@@ -48,7 +48,9 @@ describe("checkInReservation", () => {
 
   it("answers a second scan with the time of the first", async () => {
     await checkIn({ scannedCode: qrToken });
-    const refusal = await getRefusal(checkIn({ scannedCode: qrToken }, atTime("2027-01-16 23:20")));
+    const refusal = await getRefusal(
+      checkIn({ scannedCode: qrToken }, buildClockOptions("2027-01-16 23:20")),
+    );
     expect(refusal.details).toMatchObject({
       errorCode: "alreadyCheckedIn",
       detail: "Already in since 23:05.",
@@ -59,7 +61,9 @@ describe("checkInReservation", () => {
   it("accepts a replay of the same request", async () => {
     const request = { scannedCode: qrToken, clientRequestId: "request-1" };
     await checkIn(request);
-    expect(await checkIn(request, atTime("2027-01-16 23:06"))).toEqual({ reservationId });
+    expect(await checkIn(request, buildClockOptions("2027-01-16 23:06"))).toEqual({
+      reservationId,
+    });
   });
 
   it("refuses the QR of a cancelled reservation", async () => {
@@ -73,7 +77,9 @@ describe("checkInReservation", () => {
     ["2027-01-17 11:59", "accepted"],
     ["2027-01-17 12:00", "wrongNight"],
   ])("answers a scan at %s with %s", async (scanTime, expectedOutcome) => {
-    expect(await getErrorCode(checkIn({ reservationId }, atTime(scanTime)))).toBe(expectedOutcome);
+    expect(await getErrorCode(checkIn({ reservationId }, buildClockOptions(scanTime)))).toBe(
+      expectedOutcome,
+    );
   });
 
   it.each([
@@ -89,7 +95,7 @@ describe("checkInReservation", () => {
     ["2027-01-17 23:00", "wrongNight"],
   ])("answers a barcode at %s with %s", async (scanTime, expectedErrorCode) => {
     await changeFields({ status: "billCompleted", barcode: "123456789012" });
-    const request = checkIn({ scannedCode: "1234 5678 9012" }, atTime(scanTime));
+    const request = checkIn({ scannedCode: "1234 5678 9012" }, buildClockOptions(scanTime));
     expect(await getErrorCode(request)).toBe(expectedErrorCode);
   });
 
@@ -129,7 +135,7 @@ describe("entry codes", () => {
 });
 
 describe("a no-show", () => {
-  const lateArrival = atTime("2027-01-17 00:20");
+  const lateArrival = buildClockOptions("2027-01-17 00:20");
 
   beforeEach(() => sweepReservations({ database: server.database, ...lateArrival }));
 
@@ -152,7 +158,7 @@ describe("a no-show", () => {
 
 describe("undoCheckIn", () => {
   const buildRequest = () => ({ reservationId, clientRequestId: "request-1" });
-  const undoCheckIn = () => server.call("undoCheckIn", doorHost, { reservationId });
+  const undoCheckIn = () => server.callOperation("undoCheckIn", doorHost, { reservationId });
 
   beforeEach(() => checkIn(buildRequest()));
 

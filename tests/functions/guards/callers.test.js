@@ -29,7 +29,7 @@ const server = setUpUnchangedNight({
 const collectOutcomes = async (operationCases, caller) => {
   const outcomes = {};
   for (const { name, request } of operationCases) {
-    outcomes[name] = await describeOutcome(server.call(name, caller, request));
+    outcomes[name] = await describeOutcome(server.callOperation(name, caller, request));
   }
   return outcomes;
 };

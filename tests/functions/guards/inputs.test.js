@@ -39,7 +39,7 @@ const collectOutcomes = async (isSelected, getReplacement) => {
   for (const { name, access, request, alternativeFields } of listOperationCases(server.ids)) {
     for (const field of listFields({ ...request, ...alternativeFields }).filter(isSelected)) {
       const data = replaceField(request, field.path, getReplacement(field));
-      const response = server.call(name, LEAST_PRIVILEGED_CALLERS[access], data);
+      const response = server.callOperation(name, LEAST_PRIVILEGED_CALLERS[access], data);
       outcomes[[name, ...field.path].join(".")] = await describeOutcome(response);
     }
   }

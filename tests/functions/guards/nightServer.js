@@ -64,13 +64,13 @@ const writeNight = async (callOperation) => {
 export const createNightServer = async () => {
   const server = await createTestServer();
   const { database } = server;
-  const call = (operationName, caller, data) =>
-    server.call(operationName, caller, data, { now: NOW });
+  const callOperation = (operationName, caller, data) =>
+    server.callOperation(operationName, caller, data, { now: NOW });
   await writeDocuments(database, {
     credentials: [{ id: guest.id, passwordHash: await passwordHashRequest }],
     logins: [{ id: getLoginReference(database, guest.username).id, userId: guest.id }],
   });
-  return { ...server, call, ids: await writeNight(call) };
+  return { ...server, callOperation, ids: await writeNight(callOperation) };
 };
 
 /** One night server for a whole file of refusals. A test fails if it changes any document. */

@@ -29,7 +29,7 @@ describe.each(listOperationCases())("$name", ({ name, access, request, alternati
     const operationCase = listOperationCases(server.ids).find((row) => row.name === name);
     await server.database.recursiveDelete(server.database.collection("auditEvents"));
     outcome = await describeOutcome(
-      server.call(name, LEAST_PRIVILEGED_CALLERS[access], operationCase.request),
+      server.callOperation(name, LEAST_PRIVILEGED_CALLERS[access], operationCase.request),
     );
   });
   afterAll(() => server.close());

@@ -14,7 +14,7 @@ test("a note loses the half of an emoji that it ends with", async () => {
 test("a member's name may hold an emoji", async () => {
   const member = { clientRequestId: "request-1", displayName: "Anar🎂", phone: "0703456789" };
 
-  const { userId } = await server.call("createMember", doorHost, member);
+  const { userId } = await server.callOperation("createMember", doorHost, member);
 
   expect((await server.readDocument(`users/${userId}`)).searchTokens).toContain("anar🎂");
 });

@@ -11,7 +11,7 @@ const PHONE = "070 345 67 89";
 const server = setUpAccountServer();
 
 const createMember = (overrides) =>
-  server.call("createMember", doorHost, {
+  server.callOperation("createMember", doorHost, {
     clientRequestId: "request",
     displayName: "Əli Məmmədov",
     phone: PHONE,
@@ -84,7 +84,7 @@ describe("a replay", () => {
 
   test("gives no password after a manager's reset", async () => {
     const { userId } = await createMember();
-    await server.call("resetMemberPassword", manager, { userId });
+    await server.callOperation("resetMemberPassword", manager, { userId });
 
     expect(await createMember()).toEqual({ userId, temporaryPassword: null });
   });
@@ -92,9 +92,12 @@ describe("a replay", () => {
 
 test("refuses a clientRequestId that was used for another phone", async () => {
   const member = { clientRequestId: "request-1", displayName: "Anar", phone: "0703456789" };
-  await server.call("createMember", doorHost, member);
+  await server.callOperation("createMember", doorHost, member);
 
-  const request = server.call("createMember", doorHost, { ...member, phone: "0703456780" });
+  const request = server.callOperation("createMember", doorHost, {
+    ...member,
+    phone: "0703456780",
+  });
 
   expect(await getErrorCode(request)).toBe("requestIdReused");
 });

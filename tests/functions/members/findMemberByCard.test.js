@@ -4,7 +4,7 @@ import { getErrorCode, setUpTestServer } from "../support/createTestServer.js";
 const server = setUpTestServer();
 
 const findMember = (cardNumber = "9940 1200 7733 4821") =>
-  server.call("findMemberByCard", doorHost, { cardNumber });
+  server.callOperation("findMemberByCard", doorHost, { cardNumber });
 
 test("finds the holder of a number typed in groups", async () => {
   expect(await findMember()).toEqual({

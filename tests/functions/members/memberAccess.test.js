@@ -13,14 +13,14 @@ const server = setUpAccountServer();
 
 /** Acts a minute after the test callers signed in. */
 const manageMember = (operationName, data) =>
-  server.call(
+  server.callOperation(
     operationName,
     manager,
     { userId: member.id, ...data },
     { now: DEFAULT_NOW + 60_000 },
   );
 
-const getOldSessionOutcome = () => getErrorCode(server.call("removeProfilePhoto", member));
+const getOldSessionOutcome = () => getErrorCode(server.callOperation("removeProfilePhoto", member));
 
 describe.each([
   ["resetMemberPassword", {}],
@@ -113,7 +113,9 @@ describe("a role change", () => {
   test("stops a demoted admin whose token still has the claim", async () => {
     await manageMember("setMemberRole", { userId: doorHost.id, role: "guest" });
 
-    const request = server.call("findMemberByCard", doorHost, { cardNumber: "9940120077334821" });
+    const request = server.callOperation("findMemberByCard", doorHost, {
+      cardNumber: "9940120077334821",
+    });
 
     expect(await getErrorCode(request)).toBe("adminRequired");
   });

@@ -10,7 +10,7 @@ import { getErrorCode } from "../support/createTestServer.js";
 const server = setUpAccountServer();
 
 const updateMember = (overrides) =>
-  server.call("updateMember", manager, {
+  server.callOperation("updateMember", manager, {
     userId: member.id,
     displayName: member.displayName,
     phone: member.phone,

@@ -64,7 +64,8 @@ const runStep = async (server, model, storedState, { actionName, choices, isRepl
     return "skipped";
   }
   const data = { clientRequestId: randomUUID(), ...request.data };
-  const sendRequest = () => server.call(actionName, request.caller, data, { now: model.now });
+  const sendRequest = () =>
+    server.callOperation(actionName, request.caller, data, { now: model.now });
   const pendingResponse = sendRequest();
   const outcome = await getErrorCode(pendingResponse);
   if (outcome === "accepted") {

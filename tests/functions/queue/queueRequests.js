@@ -6,7 +6,7 @@ const QUEUE_TIME = "2027-01-16 23:00";
 /** Returns queue requests that run at `at` (Baku time), by default while the queue is open. */
 export const createQueueRequests = (server) => {
   const sendRequest = (operationName, caller, { at = QUEUE_TIME, ...data } = {}) =>
-    server.call(operationName, caller, data, { now: parseBakuTime(at) });
+    server.callOperation(operationName, caller, data, { now: parseBakuTime(at) });
 
   const createEntryAction = (operationName) => (queueEntryId, overrides) =>
     sendRequest(operationName, doorHost, { queueEntryId, ...overrides });

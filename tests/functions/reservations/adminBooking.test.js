@@ -98,7 +98,7 @@ describe("audit events", () => {
 
 describe("confirmReservation", () => {
   const confirmReservation = (reservationId) =>
-    server.call("confirmReservation", doorHost, { reservationId });
+    server.callOperation("confirmReservation", doorHost, { reservationId });
 
   it("confirms a pending reservation", async () => {
     const reservationId = await bookTable();

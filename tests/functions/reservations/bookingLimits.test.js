@@ -1,6 +1,10 @@
 import { guest, manager, root, toIsoTime } from "../support/clubFixture.js";
 import { getErrorCode, setUpTestServer } from "../support/createTestServer.js";
-import { atTime, createReservationRequests, SATURDAY } from "../support/reservationRequests.js";
+import {
+  buildClockOptions,
+  createReservationRequests,
+  SATURDAY,
+} from "../support/reservationRequests.js";
 
 const server = setUpTestServer();
 const { bookTable, cancelReservation, readReservation, updateSettings } =
@@ -29,7 +33,7 @@ describe("start time", () => {
   });
 
   it("lets an admin take the half hour in progress", async () => {
-    const options = atTime("2027-01-16 23:29");
+    const options = buildClockOptions("2027-01-16 23:29");
     expect(await getBookingOutcome(manager, "2027-01-16 23:00", options)).toBe("accepted");
   });
 
@@ -41,7 +45,7 @@ describe("start time", () => {
 });
 
 describe("date", () => {
-  const afterMidnight = atTime("2027-01-17 01:00");
+  const afterMidnight = buildClockOptions("2027-01-17 01:00");
 
   it("accepts the small hours of the fourteenth night ahead", async () => {
     expect(await getBookingOutcome(guest, "2027-01-31 01:00", afterMidnight)).toBe("accepted");
@@ -126,11 +130,13 @@ describe("booking rate", () => {
   });
 
   it("refuses the twenty-first booking within an hour", async () => {
-    const request = bookTable(guest, {}, atTime("2027-01-16 16:00", -1));
+    const request = bookTable(guest, {}, buildClockOptions("2027-01-16 16:00", -1));
     expect(await getErrorCode(request)).toBe("bookingLimitReached");
   });
 
   it("accepts it an hour later", async () => {
-    expect(await getErrorCode(bookTable(guest, {}, atTime("2027-01-16 16:00")))).toBe("accepted");
+    expect(await getErrorCode(bookTable(guest, {}, buildClockOptions("2027-01-16 16:00")))).toBe(
+      "accepted",
+    );
   });
 });

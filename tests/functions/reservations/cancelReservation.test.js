@@ -2,7 +2,7 @@ import { cancelUserBookings } from "../../../functions/src/reservations/closeRes
 import { doorHost, guest, manager, otherGuest, toIsoTime } from "../support/clubFixture.js";
 import { getErrorCode, setUpTestServer } from "../support/createTestServer.js";
 import {
-  atTime,
+  buildClockOptions,
   createReservationRequests,
   T12_AVAILABILITY_PATH,
 } from "../support/reservationRequests.js";
@@ -36,7 +36,7 @@ describe("cancelReservation", () => {
     [0, "accepted"],
     [1, "deadlinePassed"],
   ])("answers a guest %d ms after the deadline with %s", async (offsetMs, expectedOutcome) => {
-    const options = atTime("2027-01-16 21:00", offsetMs);
+    const options = buildClockOptions("2027-01-16 21:00", offsetMs);
     const request = cancelReservation(guest, await bookTable(), options);
     expect(await getErrorCode(request)).toBe(expectedOutcome);
   });
@@ -45,7 +45,7 @@ describe("cancelReservation", () => {
     const firstReservationId = await bookTable(guest);
     await cancelReservation(guest, firstReservationId);
     const reservationId = await bookTable(otherGuest);
-    await cancelReservation(guest, firstReservationId, atTime("2027-01-16 22:00"));
+    await cancelReservation(guest, firstReservationId, buildClockOptions("2027-01-16 22:00"));
     expect(await server.readDocument(T12_AVAILABILITY_PATH)).toMatchObject({ reservationId });
   });
 
@@ -62,7 +62,12 @@ describe("cancelReservation", () => {
   it("lets an admin cancel a seated party with a reason", async () => {
     const reservationId = await bookSeatedTable();
     const request = { reservationId, cancellationReason: "Private event" };
-    await server.call("cancelReservation", doorHost, request, atTime("2027-01-16 23:30"));
+    await server.callOperation(
+      "cancelReservation",
+      doorHost,
+      request,
+      buildClockOptions("2027-01-16 23:30"),
+    );
     expect(await readReservation(reservationId)).toMatchObject({
       status: "cancelled",
       cancelledBy: "club",
@@ -74,7 +79,7 @@ describe("cancelReservation", () => {
     const request = cancelReservation(
       manager,
       await bookTable(manager),
-      atTime("2027-01-16 22:45"),
+      buildClockOptions("2027-01-16 22:45"),
     );
     expect(await getErrorCode(request)).toBe("accepted");
   });

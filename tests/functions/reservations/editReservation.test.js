@@ -1,6 +1,6 @@
 import { doorHost, guest, parseBakuTime, toIsoTime } from "../support/clubFixture.js";
 import { getErrorCode, setUpTestServer } from "../support/createTestServer.js";
-import { atTime, createReservationRequests } from "../support/reservationRequests.js";
+import { buildClockOptions, createReservationRequests } from "../support/reservationRequests.js";
 
 const server = setUpTestServer();
 const { bookTable, cancelReservation, readReservation, updateDocument, updateSettings } =
@@ -14,10 +14,10 @@ beforeEach(async () => {
 
 describe("updateGuestCount", () => {
   const updateGuestCount = (guests, options) =>
-    server.call("updateGuestCount", guest, { reservationId, guests }, options);
+    server.callOperation("updateGuestCount", guest, { reservationId, guests }, options);
 
   it("stores a count that fits, even after the cancellation deadline", async () => {
-    await updateGuestCount(6, atTime("2027-01-16 22:30"));
+    await updateGuestCount(6, buildClockOptions("2027-01-16 22:30"));
     expect((await readReservation(reservationId)).guests).toBe(6);
   });
 
@@ -34,7 +34,7 @@ describe("updateGuestCount", () => {
 describe("changeArrivalTime", () => {
   const changeArrivalTime = (caller, startTime, options) => {
     const request = { reservationId, startAt: toIsoTime(startTime) };
-    return server.call("changeArrivalTime", caller, request, options);
+    return server.callOperation("changeArrivalTime", caller, request, options);
   };
 
   it("moves the start within the night", async () => {
@@ -53,20 +53,24 @@ describe("changeArrivalTime", () => {
     [0, "accepted"],
     [1, "deadlinePassed"],
   ])("answers a guest %d ms after the deadline with %s", async (offsetMs, expectedOutcome) => {
-    const options = atTime("2027-01-16 21:00", offsetMs);
+    const options = buildClockOptions("2027-01-16 21:00", offsetMs);
     const request = changeArrivalTime(guest, "2027-01-17 01:00", options);
     expect(await getErrorCode(request)).toBe(expectedOutcome);
   });
 
   it("accepts the replay of a change that moved the deadline into the past", async () => {
-    const options = atTime("2027-01-16 20:30");
+    const options = buildClockOptions("2027-01-16 20:30");
     await changeArrivalTime(guest, "2027-01-16 22:00", options);
     const replay = changeArrivalTime(guest, "2027-01-16 22:00", options);
     expect(await getErrorCode(replay)).toBe("accepted");
   });
 
   it("binds an admin by neither the deadline nor the hours", async () => {
-    const request = changeArrivalTime(doorHost, "2027-01-17 05:00", atTime("2027-01-16 23:30"));
+    const request = changeArrivalTime(
+      doorHost,
+      "2027-01-17 05:00",
+      buildClockOptions("2027-01-16 23:30"),
+    );
     expect(await getErrorCode(request)).toBe("accepted");
   });
 });
@@ -75,7 +79,7 @@ describe("updatePreOrder", () => {
   const THREE_PLATTERS = [{ menuItemId: "platter", qty: 3 }];
 
   const updatePreOrder = (fields, options) =>
-    server.call("updatePreOrder", guest, { reservationId, ...fields }, options);
+    server.callOperation("updatePreOrder", guest, { reservationId, ...fields }, options);
 
   it("replaces the lines and the totals", async () => {
     await updatePreOrder({ orderLines: [{ menuItemId: "prosecco", qty: 1 }] });
@@ -107,7 +111,10 @@ describe("updatePreOrder", () => {
     [0, "accepted"],
     [1, "deadlinePassed"],
   ])("answers a guest %d ms after the deadline with %s", async (offsetMs, expectedOutcome) => {
-    const request = updatePreOrder({ orderLines: [] }, atTime("2027-01-16 21:00", offsetMs));
+    const request = updatePreOrder(
+      { orderLines: [] },
+      buildClockOptions("2027-01-16 21:00", offsetMs),
+    );
     expect(await getErrorCode(request)).toBe(expectedOutcome);
   });
 });

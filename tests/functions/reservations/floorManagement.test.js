@@ -1,7 +1,7 @@
 import { doorHost, guest, manager, otherGuest, parseBakuTime } from "../support/clubFixture.js";
 import { getErrorCode, setUpTestServer } from "../support/createTestServer.js";
 import {
-  atTime,
+  buildClockOptions,
   createReservationRequests,
   T12_AVAILABILITY_PATH,
 } from "../support/reservationRequests.js";
@@ -19,7 +19,7 @@ const {
 
 describe("moveReservation", () => {
   const moveReservation = (reservationId, tableId) =>
-    server.call("moveReservation", doorHost, { reservationId, tableId });
+    server.callOperation("moveReservation", doorHost, { reservationId, tableId });
 
   it("copies the new table onto the reservation", async () => {
     const reservationId = await bookSeatedTable();
@@ -59,11 +59,11 @@ describe("moveReservation", () => {
 
 describe("seatWalkIn", () => {
   const seatWalkIn = () =>
-    server.call(
+    server.callOperation(
       "seatWalkIn",
       doorHost,
       { clientRequestId: "request-1", tableId: "T12", guests: 3, guestName: "Anar" },
-      atTime("2027-01-17 00:40"),
+      buildClockOptions("2027-01-17 00:40"),
     );
 
   it("seats the party tonight, with booking switched off", async () => {
@@ -129,7 +129,7 @@ describe("setTableBlocked", () => {
   });
 
   it("refuses a past date", async () => {
-    const request = setTableBlocked("T12", true, atTime("2027-01-17 12:00"));
+    const request = setTableBlocked("T12", true, buildClockOptions("2027-01-17 12:00"));
     expect(await getErrorCode(request)).toBe("datePassed");
   });
 });

@@ -1,7 +1,7 @@
 import { guest, manager, otherGuest } from "../support/clubFixture.js";
 import { getErrorCode, setUpTestServer } from "../support/createTestServer.js";
 import {
-  atTime,
+  buildClockOptions,
   createReservationRequests,
   T12_AVAILABILITY_PATH,
 } from "../support/reservationRequests.js";
@@ -10,7 +10,7 @@ const server = setUpTestServer();
 const { bookTable, holdTable, setTableBlocked, updateSettings } = createReservationRequests(server);
 
 const releaseHold = (caller, { holdId }, options) =>
-  server.call("releaseTableHold", caller, { holdId }, options);
+  server.callOperation("releaseTableHold", caller, { holdId }, options);
 
 const readHeldTableIds = async () =>
   (await server.readCollection("tableAvailability")).map(({ tableId }) => tableId);
@@ -27,7 +27,7 @@ describe("holdTable", () => {
 
   it("returns the running hold instead of extending it", async () => {
     const hold = await holdTable(guest, "T12");
-    expect(await holdTable(guest, "T12", atTime("2027-01-16 15:04"))).toEqual(hold);
+    expect(await holdTable(guest, "T12", buildClockOptions("2027-01-16 15:04"))).toEqual(hold);
   });
 
   it("releases the guest's previous hold", async () => {
@@ -68,14 +68,16 @@ describe("booking a held table", () => {
   });
 
   it("succeeds for the holder after the hold lapses", async () => {
-    expect(await getErrorCode(bookTable(guest, {}, atTime("2027-01-16 15:20")))).toBe("accepted");
+    expect(await getErrorCode(bookTable(guest, {}, buildClockOptions("2027-01-16 15:20")))).toBe(
+      "accepted",
+    );
   });
 
   it.each([
     [-1, "tableHeld"],
     [0, "accepted"],
   ])("answers another guest %d ms after expiry with %s", async (offsetMs, expectedOutcome) => {
-    const request = bookTable(otherGuest, {}, atTime("2027-01-16 15:05", offsetMs));
+    const request = bookTable(otherGuest, {}, buildClockOptions("2027-01-16 15:05", offsetMs));
     expect(await getErrorCode(request)).toBe(expectedOutcome);
   });
 
@@ -88,7 +90,7 @@ describe("booking a held table", () => {
 describe("hold limit", () => {
   const useFifteenMinutes = async (tableIds) => {
     for (const [index, tableId] of tableIds.entries()) {
-      await holdTable(guest, tableId, atTime("2027-01-16 15:00", index * 300_000));
+      await holdTable(guest, tableId, buildClockOptions("2027-01-16 15:00", index * 300_000));
     }
   };
 
@@ -97,22 +99,22 @@ describe("hold limit", () => {
     ["switching tables", ["T12", "T1", "T2"]],
   ])("stops %s after fifteen minutes", async (_, tableIds) => {
     await useFifteenMinutes(tableIds);
-    const request = holdTable(guest, "T12", atTime("2027-01-16 15:15"));
+    const request = holdTable(guest, "T12", buildClockOptions("2027-01-16 15:15"));
     expect(await getErrorCode(request)).toBe("holdLimitReached");
   });
 
   it("counts holds that were released just before expiry", async () => {
     for (const startTime of ["2027-01-16 15:00", "2027-01-16 15:05", "2027-01-16 15:10"]) {
-      const hold = await holdTable(guest, "T12", atTime(startTime));
-      await releaseHold(guest, hold, atTime(startTime, 299_000));
+      const hold = await holdTable(guest, "T12", buildClockOptions(startTime));
+      await releaseHold(guest, hold, buildClockOptions(startTime, 299_000));
     }
-    const request = holdTable(guest, "T12", atTime("2027-01-16 15:15"));
+    const request = holdTable(guest, "T12", buildClockOptions("2027-01-16 15:15"));
     expect(await getErrorCode(request)).toBe("holdLimitReached");
   });
 
   it("lets a guest compare several tables briefly", async () => {
     for (const [index, tableId] of ["T1", "T2", "T3", "V1", "T12"].entries()) {
-      await holdTable(guest, tableId, atTime("2027-01-16 15:00", index * 30_000));
+      await holdTable(guest, tableId, buildClockOptions("2027-01-16 15:00", index * 30_000));
     }
     expect(await readHeldTableIds()).toEqual(["T12"]);
   });
@@ -122,13 +124,15 @@ describe("hold limit", () => {
     [0, "accepted"],
   ])("answers %d ms after the first hold is an hour old with %s", async (offsetMs, outcome) => {
     await useFifteenMinutes(["T12", "T12", "T12"]);
-    const request = holdTable(guest, "T12", atTime("2027-01-16 16:05", offsetMs));
+    const request = holdTable(guest, "T12", buildClockOptions("2027-01-16 16:05", offsetMs));
     expect(await getErrorCode(request)).toBe(outcome);
   });
 
   it("does not stop the guest from booking", async () => {
     await useFifteenMinutes(["T12", "T12", "T12"]);
-    expect(await getErrorCode(bookTable(guest, {}, atTime("2027-01-16 15:16")))).toBe("accepted");
+    expect(await getErrorCode(bookTable(guest, {}, buildClockOptions("2027-01-16 15:16")))).toBe(
+      "accepted",
+    );
   });
 });
 
@@ -151,7 +155,7 @@ describe("releaseTableHold", () => {
   });
 
   it("leaves the hold that replaced a lapsed one", async () => {
-    const options = atTime("2027-01-16 15:06");
+    const options = buildClockOptions("2027-01-16 15:06");
     const lapsedHold = await holdTable(guest, "T12");
     const { holdId } = await holdTable(otherGuest, "T12", options);
     await releaseHold(guest, lapsedHold, options);

@@ -3,7 +3,7 @@ import { doorHost, guest, manager, otherGuest } from "../support/clubFixture.js"
 import { countOutcomes } from "../support/countOutcomes.js";
 import { setUpTestServer } from "../support/createTestServer.js";
 import {
-  atTime,
+  buildClockOptions,
   createReservationRequests,
   T12_AVAILABILITY_PATH,
 } from "../support/reservationRequests.js";
@@ -34,7 +34,7 @@ describe("one table", () => {
 
   it("goes to one of 20 guests who book over a lapsed hold", async () => {
     await holdTable(guest, "T12");
-    const options = atTime("2027-01-16 15:10");
+    const options = buildClockOptions("2027-01-16 15:10");
     const guests = await createGuests(20);
     const outcomes = await countOutcomes(guests.map((caller) => bookTable(caller, {}, options)));
     expect(outcomes).toEqual({ accepted: 1, tableTaken: 19 });
@@ -58,7 +58,7 @@ describe("one table", () => {
     const reservationIds = [await bookTable(guest), await bookTable(otherGuest, { tableId: "T1" })];
     const outcomes = await countOutcomes(
       reservationIds.map((reservationId) =>
-        server.call("moveReservation", manager, { reservationId, tableId: "T2" }),
+        server.callOperation("moveReservation", manager, { reservationId, tableId: "T2" }),
       ),
     );
     expect(outcomes).toEqual({ accepted: 1, tableTaken: 1 });
@@ -92,7 +92,7 @@ describe("one guest", () => {
 describe("check-in", () => {
   it("succeeds at one of two doors", async () => {
     const reservationId = await bookConfirmedTable();
-    const options = atTime("2027-01-16 23:05");
+    const options = buildClockOptions("2027-01-16 23:05");
     const outcomes = await countOutcomes(
       [doorHost, manager].map((caller) => checkIn({ reservationId }, options, caller)),
     );
@@ -103,7 +103,7 @@ describe("check-in", () => {
 
   it("and a guest's cancellation have one winner", async () => {
     const reservationId = await bookConfirmedTable();
-    const options = atTime("2027-01-16 20:00");
+    const options = buildClockOptions("2027-01-16 20:00");
     const outcomes = await countOutcomes([
       cancelReservation(guest, reservationId, options),
       checkIn({ reservationId }, options),
@@ -122,7 +122,7 @@ describe("check-in", () => {
       await bookConfirmedTable(guest, { tableId: "T1" }),
       await bookConfirmedTable(otherGuest, { tableId: "T2" }),
     ];
-    const options = atTime("2027-01-17 00:00");
+    const options = buildClockOptions("2027-01-17 00:00");
     await Promise.all([
       sweepReservations({ database: server.database, ...options }),
       ...reservationIds.map((reservationId) => checkIn({ reservationId }, options)),

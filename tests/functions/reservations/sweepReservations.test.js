@@ -2,7 +2,7 @@ import { sweepReservations } from "../../../functions/src/reservations/closeRese
 import { writeDocuments } from "../support/clubFixture.js";
 import { setUpTestServer } from "../support/createTestServer.js";
 import {
-  atTime,
+  buildClockOptions,
   createReservationRequests,
   T12_AVAILABILITY_PATH,
 } from "../support/reservationRequests.js";
@@ -12,7 +12,10 @@ const { bookConfirmedTable, bookSeatedTable, bookTable, readReservation, setTabl
   createReservationRequests(server);
 
 const sweepAtMidnight = (offsetMs) =>
-  sweepReservations({ database: server.database, ...atTime("2027-01-17 00:00", offsetMs) });
+  sweepReservations({
+    database: server.database,
+    ...buildClockOptions("2027-01-17 00:00", offsetMs),
+  });
 
 describe("sweepReservations", () => {
   it.each([

@@ -31,7 +31,12 @@ export const createTestServer = async () => {
     auth,
 
     /** `caller` is a user of the fixture, with any further token `claims`; null is signed out. */
-    call: (operationName, caller, data, { now = DEFAULT_NOW, clientAddress = "127.0.0.1" } = {}) =>
+    callOperation: (
+      operationName,
+      caller,
+      data,
+      { now = DEFAULT_NOW, clientAddress = "127.0.0.1" } = {},
+    ) =>
       executeOperation(operations[operationName], {
         operationName,
         data: { language: "en", ...data },

@@ -13,7 +13,7 @@ export const SATURDAY = "2027-01-16";
 export const T12_AVAILABILITY_PATH = "tableAvailability/2027-01-16_T12";
 
 /** Returns call options with the clock at `bakuTimeText`, plus `offsetMs`. */
-export const atTime = (bakuTimeText, offsetMs = 0) => ({
+export const buildClockOptions = (bakuTimeText, offsetMs = 0) => ({
   now: parseBakuTime(bakuTimeText) + offsetMs,
 });
 
@@ -38,17 +38,18 @@ export const getRefusal = (request) =>
 export const createReservationRequests = (server) => {
   const bookTable = async (caller = guest, overrides = {}, options = {}) => {
     const request = buildBookingRequest(overrides);
-    return (await server.call("createReservation", caller, request, options)).reservationId;
+    return (await server.callOperation("createReservation", caller, request, options))
+      .reservationId;
   };
 
   const bookConfirmedTable = async (caller, overrides) => {
     const reservationId = await bookTable(caller, overrides);
-    await server.call("confirmReservation", manager, { reservationId });
+    await server.callOperation("confirmReservation", manager, { reservationId });
     return reservationId;
   };
 
-  const checkIn = (fields, options = atTime("2027-01-16 23:05"), caller = doorHost) =>
-    server.call(
+  const checkIn = (fields, options = buildClockOptions("2027-01-16 23:05"), caller = doorHost) =>
+    server.callOperation(
       "checkInReservation",
       caller,
       { clientRequestId: randomUUID(), ...fields },
@@ -67,13 +68,13 @@ export const createReservationRequests = (server) => {
     },
 
     cancelReservation: (caller, reservationId, options) =>
-      server.call("cancelReservation", caller, { reservationId }, options),
+      server.callOperation("cancelReservation", caller, { reservationId }, options),
 
     holdTable: (caller, tableId, options) =>
-      server.call("holdTable", caller, { tableId, businessDate: SATURDAY }, options),
+      server.callOperation("holdTable", caller, { tableId, businessDate: SATURDAY }, options),
 
     setTableBlocked: (tableId, isBlocked, options) =>
-      server.call(
+      server.callOperation(
         "setTableBlocked",
         doorHost,
         { tableId, businessDate: SATURDAY, isBlocked },

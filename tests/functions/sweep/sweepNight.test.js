@@ -81,7 +81,7 @@ test.each([
   ["2027-01-17 00:00", "noShow"],
 ])("at %s, a confirmed reservation for 23:00 is %s", async (at, expectedStatus) => {
   const reservationId = await bookTable();
-  await server.call("confirmReservation", doorHost, { reservationId });
+  await server.callOperation("confirmReservation", doorHost, { reservationId });
 
   await runSweep(at);
 
