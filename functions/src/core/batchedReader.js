@@ -35,6 +35,7 @@ const createBatchedReader = (database) => {
  * Returns the Reader that the instance's concurrent requests share. Calls made while a read is in
  * flight are sent together as the next one, in which the SDK fetches a repeated document once.
  * It caches nothing: a call never joins a read that has started, so it sees every earlier commit.
+ * One invalid id fails the whole read, so ids from a request must have passed `idSchema`.
  *
  * @returns {import("./prefetch.js").Reader}
  */

@@ -1,4 +1,8 @@
+import { setTimeout as delay } from "node:timers/promises";
 import { runConditionalBatch } from "./conflicts.js";
+
+/** Keeps a stalled request from blocking its document's other requests. The app gives up at 20 s. */
+const MAX_WAIT_MS = 5000;
 
 /** The request of this instance that is trying to write a document, by the document's path. */
 const leadingRequestsByPath = new Map();
@@ -10,7 +14,8 @@ const leadingRequestsByPath = new Map();
  */
 export const runContendedBatch = async (context, { path }, addWrites) => {
   if (leadingRequestsByPath.has(path)) {
-    await Promise.allSettled([leadingRequestsByPath.get(path)]);
+    const timeout = delay(MAX_WAIT_MS, undefined, { ref: false });
+    await Promise.race([Promise.allSettled([leadingRequestsByPath.get(path)]), timeout]);
     // Without `prefetchedReader`, whose snapshots predate the leading request's commit.
     return runConditionalBatch({ database: context.database }, addWrites);
   }
