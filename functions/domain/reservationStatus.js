@@ -1,33 +1,17 @@
 import { isPastCancellationDeadline } from "./bookingRules.js";
 import { getBusinessDate } from "./businessDate.js";
 
-const NEXT_STATUSES = {
-  pending: ["confirmed", "seated", "cancelled"],
-  confirmed: ["seated", "cancelled", "noShow"],
-  seated: ["billCompleted", "confirmed", "cancelled"],
-  billCompleted: [],
-  cancelled: [],
-  noShow: ["seated"],
-};
-
-export const RESERVATION_STATUSES = Object.keys(NEXT_STATUSES);
-
 /** The party has not arrived yet. */
 export const UPCOMING_STATUSES = ["pending", "confirmed"];
 
 /** The reservation occupies its table. */
 export const ACTIVE_STATUSES = [...UPCOMING_STATUSES, "seated"];
 
-export const PAST_STATUSES = RESERVATION_STATUSES.filter(
-  (status) => !ACTIVE_STATUSES.includes(status),
-);
+export const PAST_STATUSES = ["billCompleted", "cancelled", "noShow"];
 
 export const isUpcomingStatus = (status) => UPCOMING_STATUSES.includes(status);
 
 export const isActiveStatus = (status) => ACTIVE_STATUSES.includes(status);
-
-export const isLegalTransition = (fromStatus, toStatus) =>
-  NEXT_STATUSES[fromStatus].includes(toStatus);
 
 /** For each action, the statuses in which a guest and an admin may take it. */
 const ACTION_RULES = {

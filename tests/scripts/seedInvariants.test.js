@@ -1,6 +1,6 @@
 import { getBusinessDate, MINUTE_MS } from "@khazri/domain/businessDate";
 import { getSignedAmount } from "@khazri/domain/ledger";
-import { isActiveStatus, RESERVATION_STATUSES } from "@khazri/domain/reservationStatus";
+import { isActiveStatus } from "@khazri/domain/reservationStatus";
 import { seedClub } from "../../dev/seed/seedClub.js";
 import { sweepNight } from "../../functions/src/sweep/sweepNight.js";
 import { parseBakuTime } from "../functions/support/clubFixture.js";
@@ -66,7 +66,9 @@ describe("at 23:10", () => {
 
   test("every reservation status occurs", async () => {
     const statuses = listIds(await server.readCollection("reservations"), "status");
-    expect(new Set(statuses)).toEqual(new Set(RESERVATION_STATUSES));
+    expect(new Set(statuses)).toEqual(
+      new Set(["pending", "confirmed", "seated", "billCompleted", "cancelled", "noShow"]),
+    );
   });
 
   test("the sweep leaves the three queued parties waiting", async () => {

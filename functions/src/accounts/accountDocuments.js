@@ -20,7 +20,7 @@ export const getPhotoReference = (database, userId) => database.doc(`userPhotos/
 export const getCredentialsReference = (database, userId) => database.doc(`credentials/${userId}`);
 
 /**
- * Adds a new account to `writer` (a batch or a transaction). The commit fails with ALREADY_EXISTS
+ * Adds a new account to `writer`. The commit fails with ALREADY_EXISTS
  * if the id, the phone or the username is in use. The Auth user is created at the first sign-in.
  *
  * @param {object} account The `users` fields (`phone` in E.164, `username` in lower case), and:

@@ -19,7 +19,7 @@ export const readCardSnapshot = async (database, memberCardId, reader = database
 };
 
 /**
- * Adds a new card to `writer` (a batch or a transaction) and returns its id. The commit fails with
+ * Adds a new card to `writer` and returns its id. The commit fails with
  * ALREADY_EXISTS if the id or `cardNumber` is in use. The caller updates the user's `searchTokens`.
  *
  * @param {object} card

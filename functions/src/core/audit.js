@@ -1,7 +1,7 @@
 import { getBusinessDate } from "@khazri/domain/businessDate";
 
 /**
- * Adds an audit event to `writer` (a batch or a transaction), so that it commits with the change.
+ * Adds an audit event to `writer`, so that it commits with the change.
  *
  * @param {{ subjectId: string, subjectLabel: string, amount?: number, outcome?: string }} subject
  *   `outcome` is the state that a toggle was set to.

@@ -1,5 +1,5 @@
 /**
- * @typedef {object} Reader The database, a transaction, or a batched or prefetched reader.
+ * @typedef {object} Reader The database, or a batched or prefetched reader.
  * @property {(...references: object[]) => Promise<FirebaseFirestore.DocumentSnapshot[]>} getAll
  */
 

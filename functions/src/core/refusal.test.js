@@ -1,6 +1,6 @@
 import { readdirSync } from "node:fs";
 import path from "node:path";
-import { RESERVATION_STATUSES } from "@khazri/domain/reservationStatus";
+import { ACTIVE_STATUSES, PAST_STATUSES } from "@khazri/domain/reservationStatus";
 
 const SOURCE_DIRECTORY = path.resolve("functions/src");
 
@@ -29,7 +29,7 @@ const SAMPLE_PARAMETERS = {
 
 /** The refusals whose text depends on a parameter. */
 const VARIANTS = [
-  ...RESERVATION_STATUSES.map((status) => ["wrongStatus", { status }]),
+  ...[...ACTIVE_STATUSES, ...PAST_STATUSES].map((status) => ["wrongStatus", { status }]),
   ["refundTooLarge", { refundableAmount: 0 }],
 ];
 

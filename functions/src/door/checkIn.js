@@ -2,9 +2,9 @@ import { createRequiredTextSchema, idSchema } from "@khazri/domain/fieldSchemas"
 import { getCheckInError } from "@khazri/domain/reservationStatus";
 import * as v from "valibot";
 import { deriveId } from "../core/documents.js";
+import { createStatusOperation } from "../reservations/createStatusOperation.js";
 import { addActiveReservation } from "../reservations/guestBookings.js";
-import { changeReservation, listReservationReferences } from "../reservations/reservationStore.js";
-import { assertActionAllowed } from "../reservations/ruleChecks.js";
+import { changeReservation } from "../reservations/reservationStore.js";
 import { readAvailability, reoccupyTable } from "../reservations/tableAvailability.js";
 import { doorRefusals } from "./doorRefusals.js";
 import { findReservationIdByCode } from "./findReservationByCode.js";
@@ -49,16 +49,7 @@ export const checkInReservation = {
 };
 
 /** Keeps `checkInRequestId`, so that a late replay of the undone check-in seats nobody. */
-export const undoCheckIn = {
-  access: "admin",
-  schema: v.object({ reservationId: idSchema }),
-  listPrefetchReferences: listReservationReferences,
-  handler: ({ reservationId }, context) =>
-    changeReservation(context, reservationId, (reservation) => {
-      if (reservation.status === "confirmed") {
-        return null;
-      }
-      assertActionAllowed("undoCheckIn", reservation, context);
-      return { status: "confirmed", checkedInAt: null };
-    }),
-};
+export const undoCheckIn = createStatusOperation("undoCheckIn", {
+  status: "confirmed",
+  checkedInAt: null,
+});

@@ -26,25 +26,28 @@ const assertEntryInQueue = (entry, now) => {
   }
 };
 
-const addAuditedStateChange = (batch, context, snapshot, fields) => {
-  addStateChange(batch, context.database, snapshot, fields);
-  addQueueAuditEvent(batch, context, parseSnapshot(snapshot));
-};
-
-export const callQueueEntry = {
+/** Returns an admin's operation that moves an entry to `state`, unless it is already there. */
+const createStateOperation = (state, getOtherFields) => ({
   access: "admin",
   schema: v.object({ queueEntryId: idSchema }),
   handler: ({ queueEntryId }, context) =>
     runConditionalBatch(context, async (batch) => {
       const { database, now } = context;
       const { snapshot, entry } = await readEntry(database, queueEntryId);
-      if (getQueueEntryState(entry, now) === "called") {
+      if (getQueueEntryState(entry, now) === state) {
         return;
       }
       assertEntryInQueue(entry, now);
-      addAuditedStateChange(batch, context, snapshot, { state: "called", calledAt: new Date(now) });
+      addStateChange(batch, database, snapshot, { state, ...getOtherFields?.(now) });
+      addQueueAuditEvent(batch, context, entry);
     }),
-};
+});
+
+export const callQueueEntry = createStateOperation("called", (now) => ({
+  calledAt: new Date(now),
+}));
+
+export const removeQueueEntry = createStateOperation("left");
 
 /** Concurrent copies of a request read the same entry version, so they derive the same id. */
 const addEntryReservation = async (batch, context, entrySnapshot, tableId) => {
@@ -75,20 +78,5 @@ export const admitQueueEntry = {
         addQueueAuditEvent(batch, context, entry);
       }
       return { reservationId };
-    }),
-};
-
-export const removeQueueEntry = {
-  access: "admin",
-  schema: v.object({ queueEntryId: idSchema }),
-  handler: ({ queueEntryId }, context) =>
-    runConditionalBatch(context, async (batch) => {
-      const { database, now } = context;
-      const { snapshot, entry } = await readEntry(database, queueEntryId);
-      if (entry.state === "left") {
-        return;
-      }
-      assertEntryInQueue(entry, now);
-      addAuditedStateChange(batch, context, snapshot, { state: "left" });
     }),
 };

@@ -13,9 +13,8 @@ import { assertTableAvailable, getAvailabilityReference } from "./tableAvailabil
 import { getTableReference, parseTable, readTableFields } from "./tables.js";
 
 /**
- * Adds to `writer` a seated reservation for tonight, its table's lock and its audit event. It reads
- * before it writes, so in a transaction call it after the other reads and before the other writes.
- * It adds nothing if `reservationId` exists. The booking switch and the hours do not apply.
+ * Adds to `writer` a seated reservation for tonight, its table's lock and its audit event. It adds
+ * nothing if `reservationId` exists. The booking switch and the hours do not apply.
  *
  * @param {import("../core/prefetch.js").Reader} reader
  * @param {{ reservationId: string, tableId: string, guests: number, guestName: string,

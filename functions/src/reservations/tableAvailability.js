@@ -73,7 +73,7 @@ export const vacateTable = (writer, snapshot, reservation, { isNoShow = false } 
 };
 
 /**
- * Adds to `writer` (a batch or a transaction) what must commit when `reservation` stops being
+ * Adds to `writer` what must commit when `reservation` stops being
  * active: its table is vacated and it leaves its owner's count. The caller writes the new status.
  *
  * @param {FirebaseFirestore.DocumentSnapshot} snapshot From `readAvailability`.

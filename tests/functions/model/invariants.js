@@ -1,8 +1,17 @@
 import { getSignedAmount } from "@khazri/domain/ledger";
 import { getQueuePosition } from "@khazri/domain/queueRules";
-import { isActiveStatus, isLegalTransition } from "@khazri/domain/reservationStatus";
+import { isActiveStatus } from "@khazri/domain/reservationStatus";
 import { getAvailabilityId } from "@khazri/domain/tableStatus";
 import { NIGHT } from "./clubModel.js";
+
+const NEXT_STATUSES = {
+  pending: ["confirmed", "seated", "cancelled"],
+  confirmed: ["seated", "cancelled", "noShow"],
+  seated: ["billCompleted", "confirmed", "cancelled"],
+  billCompleted: [],
+  cancelled: [],
+  noShow: ["seated"],
+};
 
 const COLLECTION_NAMES = [
   "reservations",
@@ -107,7 +116,7 @@ const assertLegalTransitions = (state, previousState) => {
   const statuses = mapById(state.reservations, ({ status }) => status);
   const illegalTransitions = previousState.reservations
     .map(({ id, status }) => [status, statuses[id]])
-    .filter(([from, to]) => from !== to && !isLegalTransition(from, to));
+    .filter(([from, to]) => from !== to && !NEXT_STATUSES[from].includes(to));
   expect(illegalTransitions).toEqual([]);
 };
 
