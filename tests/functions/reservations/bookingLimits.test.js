@@ -27,6 +27,14 @@ describe("start time", () => {
     expect(await getBookingOutcome(guest, startTime)).toBe(expectedOutcome);
   });
 
+  it.each(["2027-01-17 11:30", "2027-01-17 12:00"])(
+    "accepts a guest's %s with hours from 12 to 12",
+    async (startTime) => {
+      await updateSettings({ openHour: 12, closeHour: 12 });
+      expect(await getBookingOutcome(guest, startTime)).toBe("accepted");
+    },
+  );
+
   it("puts an admin's 05:00 on the night before", async () => {
     const reservationId = await bookTable(root, { startAt: toIsoTime("2027-01-17 05:00") });
     expect(await readReservation(reservationId)).toMatchObject({ businessDate: "2027-01-16" });

@@ -3,6 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
+import { isOpenAllDay } from "@khazri/domain/bookingRules";
 import { formatOpeningHours } from "@khazri/domain/businessDate";
 import { updateReservationSettings } from "@api/services/clubService";
 import spacing, { sizes } from "@assets/spacing";
@@ -27,6 +28,9 @@ const BookingSwitch = ({ settings }) => {
   const [isAsking, setIsAsking] = useState(false);
   const isOn = settings.mobileReservationEnabled;
   const color = isOn ? "success" : "warning";
+  const hoursText = isOpenAllDay(settings)
+    ? t("club.bookingOnAllDay")
+    : t("club.bookingOnDetail", { hours: formatOpeningHours(settings) });
 
   const switchOn = async () => {
     const { errorMessage } = await switchOnAction.run({ mobileReservationEnabled: true });
@@ -64,11 +68,7 @@ const BookingSwitch = ({ settings }) => {
         {isOn ? t("club.bookingOn") : t("club.bookingOff")}
       </AppText>
       <AppText variant="small" color="textMuted">
-        {isOn
-          ? t("club.bookingOnDetail", {
-              hours: formatOpeningHours(settings),
-            })
-          : t("club.bookingOffDetail")}
+        {isOn ? hoursText : t("club.bookingOffDetail")}
       </AppText>
       <ServerActionSheet
         isVisible={isAsking}

@@ -40,6 +40,11 @@ test("says when switching on fails", async () => {
   expect(screen.getByText(/couldn’t reach the club/)).toBeOnTheScreen();
 });
 
+test("hours from 12 to 12 read as any time of day", async () => {
+  await renderClub(buildSettings({ openHour: 12, closeHour: 12 }));
+  expect(screen.getByText("Members can reserve tables for any time of day.")).toBeOnTheScreen();
+});
+
 test("disables the switch offline", async () => {
   await renderClub(buildSettings(), { isOffline: true });
   expect(getSwitch()).toBeDisabled();
