@@ -136,6 +136,16 @@ describe("nights", () => {
     expect(getButton("Sat 16 Jan, Full")).toBeOnTheScreen();
   });
 
+  test("the calendar marks a nearly full night", async () => {
+    const takenLabels = ["T1", "T2", "T3", "T4"];
+    const { user } = await renderMap({
+      availability: takenLabels.map((label) => buildAvailability(label)),
+      resources: { tables: [...takenLabels, "T12"].map((label) => buildTable(label)) },
+    });
+    await user.press(getButton("Pick a night"));
+    expect(getButton("Sat 16 Jan, Nearly full")).toBeOnTheScreen();
+  });
+
   test("the chosen hall stays while another night loads", async () => {
     const halls = [buildHall(), buildHall({ id: "terrace", name: "Terrace" })];
     const { user } = await renderMap({ resources: { halls } });
