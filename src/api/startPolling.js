@@ -1,13 +1,13 @@
 /** Calls `fetchData` now and every `intervalMs`. Returns the function that stops it. */
 const startPolling = (fetchData, intervalMs, { onData, onError }) => {
   let isStopped = false;
-  const poll = () =>
+  const pollOnce = () =>
     fetchData().then(
       (data) => isStopped || onData(data),
       (error) => isStopped || onError(error),
     );
-  poll();
-  const intervalId = setInterval(poll, intervalMs);
+  pollOnce();
+  const intervalId = setInterval(pollOnce, intervalMs);
   return () => {
     isStopped = true;
     clearInterval(intervalId);

@@ -12,13 +12,13 @@ const shareActivation = (activate) => {
     if (holders.size === 0) {
       deactivate = activate();
     }
-    const release = () => {
-      if (holders.delete(release) && holders.size === 0) {
+    const releaseEffect = () => {
+      if (holders.delete(releaseEffect) && holders.size === 0) {
         deactivate();
       }
     };
-    holders.add(release);
-    return release;
+    holders.add(releaseEffect);
+    return releaseEffect;
   };
 };
 

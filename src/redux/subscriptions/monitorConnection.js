@@ -61,14 +61,14 @@ const monitorConnection = (store) => {
     }
   };
 
-  const reconnect = () => {
+  const requestReconnect = () => {
     startConnectionTimeout();
     restartNetwork();
   };
 
   const reconnectIfOffline = () => {
     if (isOffline()) {
-      reconnect();
+      requestReconnect();
     }
   };
 
@@ -80,14 +80,14 @@ const monitorConnection = (store) => {
     if (isConnected === false) {
       store.dispatch(connectionLost());
     } else if (hasTypeChanged || isOffline()) {
-      reconnect();
+      requestReconnect();
     }
   };
 
   const handleAppState = (appState) => {
     const isForeground = appState !== "background";
     if (isForeground && !store.getState().connection.isForeground) {
-      reconnect();
+      requestReconnect();
     }
     store.dispatch(foregroundChanged(isForeground));
   };

@@ -9,7 +9,7 @@ import {
   signedOut,
 } from "../slices/sessionSlice";
 
-const authenticate = (requestCustomToken) => async (dispatch, getState) => {
+const authenticateUser = (requestCustomToken) => async (dispatch, getState) => {
   const initialUserId = selectUserId(getState());
   dispatch(authenticationStarted());
   try {
@@ -30,7 +30,7 @@ export const signIn =
   ({ loginIdentifier, password, rememberMe }) =>
   (dispatch) =>
     dispatch(
-      authenticate(async () => {
+      authenticateUser(async () => {
         const response = await createSession({ loginIdentifier, password });
         dispatch(rememberMeChosen(rememberMe));
         return response;
@@ -39,7 +39,7 @@ export const signIn =
 
 /** The server revokes every session of the user and returns a token for this device. */
 export const changePassword = (request) =>
-  authenticate(() => accountService.changePassword(request));
+  authenticateUser(() => accountService.changePassword(request));
 
 /** Takes effect at once, also offline. */
 export const signOut = () => async (dispatch) => {
