@@ -3,8 +3,8 @@ import { MESSAGE_GROUPS } from "./translations.mjs";
 
 /** A translation key, an unfilled placeholder, or a value that was converted to text by mistake. */
 const RAW_TEXT_PATTERN = new RegExp(
-  `(?<![\\w@.])(${MESSAGE_GROUPS.join("|")})\\.[a-z]\\w+|\\{\\{|\\b(undefined|NaN)\\b|\\[object `,
-  "i",
+  `(?<![\\w@.])(${MESSAGE_GROUPS.join("|")})\\.[a-z]\\w+|\\{\\{|(?<!\\p{L})(undefined|NaN)(?!\\p{L})|\\[object `,
+  "iu",
 );
 
 /** Runs in the page. Returns the visible text and the accessibility labels, line by line. */

@@ -34,6 +34,12 @@ test.each([
   expect(await findTextDefects(page)).toEqual([]);
 });
 
+test("the text audit accepts a word that only starts like NaN", async () => {
+  await page.setContent("Qarpız və nanə");
+
+  expect(await findTextDefects(page)).toEqual([]);
+});
+
 test.each([
   [createBox("height: 44px; cursor: pointer", "Pay"), 'control "Pay" (44 × 44) has no role'],
   ['<div role="tab" style="width: 44px; height: 44px"></div>', 'tab "" (44 × 44) has no label'],
