@@ -3,7 +3,6 @@ import { addReservation } from "../../seed/seedHelpers.js";
 import { RESERVATION_IDS } from "../../seed/seedIds.js";
 import { getNightTime } from "../../seed/seedTimes.js";
 
-const RECEIPT_ENTRANCE_MS = 1100;
 const UPCOMING_PATH = `reservations/${RESERVATION_IDS.leylaUpcoming}`;
 
 const openList = ({ page, t }) =>
@@ -103,7 +102,6 @@ export default [
       await pressButton(page, t("reservation.actions.bookAgain"));
       await pressButton(page, t("wizard.submit.label", { table: "T10" }));
       await page.getByText(t("reservation.detail.booked.confirmed")).waitFor();
-      await page.waitForTimeout(RECEIPT_ENTRANCE_MS);
       await capture("reservation-new");
     },
   },
