@@ -4,7 +4,7 @@ const isObject = (value) => typeof value === "object" && value !== null;
 
 /**
  * Returns a value equal to `next` that keeps the identity of each part of `previous` that did not
- * change, so that memoized rows skip rendering. Array items are matched by `id`.
+ * change, so that memoized rows skip rendering. Array items are matched by `id`, else by index.
  */
 const reuseUnchanged = (previous, next) => {
   if (isEqual(previous, next)) {
@@ -12,8 +12,8 @@ const reuseUnchanged = (previous, next) => {
   }
   if (Array.isArray(previous) && Array.isArray(next)) {
     const previousById = new Map(previous.map((item) => [item?.id, item]));
-    return next.map((item) => {
-      const previousItem = previousById.get(item?.id);
+    return next.map((item, index) => {
+      const previousItem = item?.id ? previousById.get(item.id) : previous[index];
       return isEqual(previousItem, item) ? previousItem : item;
     });
   }

@@ -20,3 +20,9 @@ test("takes the new value of a changed item", () => {
   );
   expect(next.tables).toEqual([{ id: "T1", seats: 6 }]);
 });
+
+test("matches items that have no id by index", () => {
+  const previous = [{ lineId: "prosecco" }, { lineId: "platter", qty: 1 }];
+  const next = reuseUnchanged(previous, [{ lineId: "prosecco" }, { lineId: "platter", qty: 2 }]);
+  expect(next[0]).toBe(previous[0]);
+});
