@@ -1,7 +1,5 @@
-import * as operations from "../../../functions/src/operations.js";
 import summaryMessages from "../../../src/i18n/messages/summary.json";
-
-const READ_ONLY_OPERATIONS = ["findMemberByCard"];
+import { isAdminWrite, listOperationCases } from "../guards/operationCases.js";
 
 /** A member's operations that are audited when an admin calls them. */
 const SHARED_OPERATIONS = [
@@ -13,11 +11,9 @@ const SHARED_OPERATIONS = [
 ];
 
 test("the night summary has a phrase for every audited operation", () => {
-  const adminOperations = Object.keys(operations).filter(
-    (name) =>
-      ["admin", "manager"].includes(operations[name].access) &&
-      !READ_ONLY_OPERATIONS.includes(name),
-  );
+  const adminOperations = listOperationCases()
+    .filter(isAdminWrite)
+    .map(({ name }) => name);
   const missingPhrases = [...adminOperations, ...SHARED_OPERATIONS].filter(
     (name) => !summaryMessages.en.actions[name],
   );

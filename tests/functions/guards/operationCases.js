@@ -155,3 +155,9 @@ export const listOperationCases = (ids = {}) =>
     request,
     alternativeFields,
   }));
+
+/** These change none of the club's data. */
+const UNAUDITED_ADMIN_OPERATIONS = ["findMemberByCard", "resolveTransaction"];
+
+export const isAdminWrite = ({ name, access }) =>
+  ["admin", "manager"].includes(access) && !UNAUDITED_ADMIN_OPERATIONS.includes(name);

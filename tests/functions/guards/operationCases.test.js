@@ -1,17 +1,11 @@
 import * as deployedFunctions from "../../../functions/index.js";
 import * as operations from "../../../functions/src/operations.js";
 import { createNightServer, describeOutcome, LEAST_PRIVILEGED_CALLERS } from "./nightServer.js";
-import { listOperationCases } from "./operationCases.js";
+import { isAdminWrite, listOperationCases } from "./operationCases.js";
 
 jest.mock("firebase-functions/logger");
 
-/** These change none of the club's data. */
-const UNAUDITED_ADMIN_OPERATIONS = ["findMemberByCard", "resolveTransaction"];
-
 const caseNames = listOperationCases().map(({ name }) => name);
-
-const isAdminWrite = ({ name, access }) =>
-  ["admin", "manager"].includes(access) && !UNAUDITED_ADMIN_OPERATIONS.includes(name);
 
 test("the table has a row for every operation", () => {
   expect([...caseNames].sort()).toEqual(Object.keys(operations).sort());
