@@ -37,14 +37,14 @@ export const launchApp = async (
   });
   context.setDefaultTimeout(DEFAULT_TIMEOUT_MS);
   await context.addInitScript(pageScripts.readOnlineStateFromCookie);
-  await context.addInitScript(pageScripts.recordOpenedUrls);
+  await context.addInitScript(pageScripts.disableWindowOpen);
   if (clockTime !== undefined) {
     await context.clock.install({ time: clockTime });
   }
   const page = await context.newPage();
   const errors = collectPageErrors(page);
 
-  const load = async (urlPath = "/") => {
+  const loadApp = async (urlPath = "/") => {
     await page.goto(previewUrl + urlPath, { timeout: LOAD_TIMEOUT_MS });
     await page.waitForFunction(pageScripts.readFakes).catch((error) => {
       throw new Error(`The app did not start. Page errors: ${errors.join("\n")}`, { cause: error });
@@ -59,7 +59,7 @@ export const launchApp = async (
 
   const close = () => context.close().finally(proxy.close);
 
-  await load().catch(async (error) => {
+  await loadApp().catch(async (error) => {
     await close();
     throw error;
   });
@@ -69,7 +69,7 @@ export const launchApp = async (
     calledFunctions: proxy.calledFunctions,
     backendTraffic: proxy.backendTraffic,
     setBackendLatency: proxy.setLatency,
-    relaunch: load,
+    relaunch: loadApp,
     goOffline: () => setOnline(false),
     goOnline: () => setOnline(true),
     disconnectBackend: () => proxy.setBackendState("unreachable"),
@@ -80,7 +80,6 @@ export const launchApp = async (
     delayNextResponse: proxy.delayNextResponse,
     moveToBackground: () => page.evaluate(pageScripts.setVisibilityState, "hidden"),
     moveToForeground: () => page.evaluate(pageScripts.setVisibilityState, "visible"),
-    getOpenedUrls: () => page.evaluate(pageScripts.readOpenedUrls),
     /** Runs `callback(fakes, argument)` in the page; it cannot use outer variables. */
     evaluateFakes: async (callback, argument) =>
       (await page.evaluateHandle(pageScripts.readFakes)).evaluate(callback, argument),

@@ -14,15 +14,10 @@ export const dispatchConnectivityEvents = () => {
   navigator.connection?.dispatchEvent(new Event("change"));
 };
 
-/** `Linking.openURL` calls `window.open` in the browser. */
-export const recordOpenedUrls = () => {
-  window.openedUrls = [];
-  window.open = (url) => {
-    window.openedUrls.push(url);
-  };
+/** `Linking.openURL` calls `window.open` in the browser, which would load another site. */
+export const disableWindowOpen = () => {
+  window.open = () => null;
 };
-
-export const readOpenedUrls = () => window.openedUrls;
 
 /** `AppState` follows `document.visibilityState` in the browser. */
 export const setVisibilityState = (value) => {

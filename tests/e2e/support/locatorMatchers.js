@@ -46,7 +46,6 @@ export const locatorMatchers = {
   toBeDisabled: createStateMatcher(readIfPresent((locator) => locator.isDisabled())),
   toBeChecked: createStateMatcher(readIfPresent((locator) => locator.isChecked())),
   toHaveCount: createValueMatcher((locator) => locator.count()),
-  toHaveValue: createValueMatcher(readIfPresent((locator) => locator.inputValue())),
   toHaveText: createValueMatcher(readText),
   toContainText: createValueMatcher(readText, includesText),
 };
