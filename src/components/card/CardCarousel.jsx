@@ -11,9 +11,6 @@ const CARD_GAP = spacing.md;
 /** Width that each card gives up so that the next one shows at the screen's edge. */
 const NEXT_CARD_INSET = spacing.lg;
 
-/** Cards further than this from the one in view are empty spacers. */
-const MAX_MOUNTED_DISTANCE = 2;
-
 /**
  * A horizontal swipe through `cards`. It runs through its parent's gutter to the screen's edges.
  * `onIndexChange` reports the index of the card in view.
@@ -62,11 +59,9 @@ const CardCarousel = ({
         style={styles.scroller}
         contentContainerStyle={[styles.cards, { paddingRight: spacing.gutter + inset }]}
       >
-        {cards.map((card, index) => (
+        {cards.map((card) => (
           <View key={card.id} style={{ width: cardWidth }}>
-            {Math.abs(index - activeIndex) <= MAX_MOUNTED_DISTANCE && (
-              <MemberCard card={card} owner={owner} longPressAction={longPressAction} />
-            )}
+            <MemberCard card={card} owner={owner} longPressAction={longPressAction} />
           </View>
         ))}
       </ScrollView>

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet } from "react-native";
 import CardBack from "./CardBack";
@@ -49,7 +49,7 @@ const MemberCard = ({ card, owner, isInitiallyFlipped = false, longPressAction }
   );
 };
 
-export default MemberCard;
+export default memo(MemberCard);
 
 const styles = StyleSheet.create({
   card: { aspectRatio: CARD_ASPECT_RATIO },

@@ -32,7 +32,7 @@ const Bill = ({ route }) => {
     quantities: draftQuantities,
     lines: draftLines,
     setQuantity: setDraftQuantity,
-    submit: () => {
+    addToBill: () => {
       draftLines.forEach((fields) => edits.enqueue({ functionName: "addBillLine", fields }));
       setDraftQuantities({});
     },

@@ -33,7 +33,7 @@ const BillEditor = ({ reservation, edits, draft, onComplete }) => {
   );
 
   const addDraft = () => {
-    draft.submit();
+    draft.addToBill();
     setTab("bill");
   };
 

@@ -7,7 +7,7 @@ const IDLE_STATE = { isSending: false, unresolvedError: null };
 
 /**
  * Sends the wizard's request. After a failure with an unknown outcome, `unresolvedError` is set and
- * `submit` resends the stored request instead of the one that it is given.
+ * `submitBooking` resends the stored request instead of the one that it is given.
  */
 const useSubmission = ({ onBooked, onRefused }) => {
   const dispatch = useDispatch();
@@ -24,7 +24,7 @@ const useSubmission = ({ onBooked, onRefused }) => {
     };
   }, [dispatch]);
 
-  const submit = async (request) => {
+  const submitBooking = async (request) => {
     if (isRunning.current) {
       return;
     }
@@ -49,7 +49,7 @@ const useSubmission = ({ onBooked, onRefused }) => {
     }
   };
 
-  return { ...state, isLocked: state.isSending || state.unresolvedError !== null, submit };
+  return { ...state, isLocked: state.isSending || state.unresolvedError !== null, submitBooking };
 };
 
 export default useSubmission;

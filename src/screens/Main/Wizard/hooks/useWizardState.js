@@ -98,7 +98,7 @@ const useWizardState = ({ club, params, source }) => {
     },
     holdTable: (table) =>
       tableHold.requestHold({ businessDate: draft.businessDate, tableId: table.id }),
-    submit: () => submission.submit(buildBookingRequest({ draft, bill, party })),
+    submitBooking: () => submission.submitBooking(buildBookingRequest({ draft, bill, party })),
   };
 };
 

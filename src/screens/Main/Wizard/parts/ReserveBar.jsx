@@ -17,7 +17,7 @@ const ReserveBar = ({ isDisabled = false }) => {
   const { t } = useTranslation();
   const { isOffline } = useConnection();
   const { formatMoney, formatPrice } = useFormatters();
-  const { bill, hold, choice, submission, submit } = useWizard();
+  const { bill, hold, choice, submission, submitBooking } = useWizard();
   const { isSending, isLocked, unresolvedError } = submission;
   const { label: tableLabel, minSpend } = choice.table;
   const minimumTotal = calculateMinimumTotal({ ...bill, minSpend });
@@ -56,7 +56,7 @@ const ReserveBar = ({ isDisabled = false }) => {
         }
         isBusy={isSending}
         isDisabled={!isLocked && (isDisabled || isOffline)}
-        onPress={submit}
+        onPress={submitBooking}
       />
     </BottomBar>
   );
