@@ -30,3 +30,9 @@ test("gives up on a stalled request at the timeout", async () => {
   jest.advanceTimersByTime(REQUEST_TIMEOUT_MS);
   expect((await failure).kind).toBe("unreachable");
 });
+
+test("gives up earlier with a shorter timeoutMs", async () => {
+  const failure = awaitResponse(new Promise(() => {}), 6000).catch((error) => error);
+  jest.advanceTimersByTime(6000);
+  expect((await failure).kind).toBe("unreachable");
+});

@@ -137,3 +137,13 @@ test("a retry after a lost reply is not a second scan", async () => {
 
   await expect(getHeading(page, "Welcome in")).toBeVisible();
 });
+
+test("a stalled check fails well before the default request timeout", async () => {
+  const { qrToken } = await addGuestReservation();
+  const { app, page } = await openDoor();
+  await app.stallBackend();
+
+  await scanCode(page, qrToken);
+
+  await expect(getHeading(page, "Cannot check now")).toBeVisible({ timeout: 12000 });
+});

@@ -3,6 +3,9 @@ import callFunction from "../callFunction";
 import { buildQuery, watchQuery } from "../firestoreReads";
 import { MAX_LIST_LENGTH, PAGE_SIZE } from "../queryLimits";
 
+/** Shorter than the default, since guests wait at the door and a retry cannot check in twice. */
+const CHECK_IN_TIMEOUT_MS = 6000;
+
 const MAX_PENDING_COUNT = 100;
 const MAX_NIGHT_TRANSACTION_COUNT = 5000;
 
@@ -47,5 +50,6 @@ export const watchPendingReservations = (_params, observer) =>
 export const confirmReservation = (request) => callFunction("confirmReservation", request);
 export const moveReservation = (request) => callFunction("moveReservation", request);
 export const seatWalkIn = (request) => callFunction("seatWalkIn", request);
-export const checkInReservation = (request) => callFunction("checkInReservation", request);
+export const checkInReservation = (request) =>
+  callFunction("checkInReservation", request, { timeoutMs: CHECK_IN_TIMEOUT_MS });
 export const undoCheckIn = (request) => callFunction("undoCheckIn", request);
