@@ -1,14 +1,12 @@
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import colors, { getToneToken } from "@assets/colors";
 import spacing, { radii } from "@assets/spacing";
+import useIsShortWindow from "@hooks/useIsShortWindow";
 import AppText from "./AppText";
 import Button from "./Button";
 import Glow from "./Glow";
 import Icon from "./Icon";
 import WindLines from "./WindLines";
-
-/** In a shorter window, the full layout would not fit between a header and a bottom bar. */
-const MIN_FULL_WINDOW_HEIGHT = 640;
 
 const LAYOUTS = {
   full: { diameter: 148, iconSize: 54, title: "heading", message: "body", button: "large" },
@@ -29,14 +27,14 @@ const StateMessage = ({
   style,
   children,
 }) => {
-  const isWindowShort = useWindowDimensions().height < MIN_FULL_WINDOW_HEIGHT;
-  const fillingLayout = isWindowShort ? LAYOUTS.short : LAYOUTS.full;
+  const isShortWindow = useIsShortWindow();
+  const fillingLayout = isShortWindow ? LAYOUTS.short : LAYOUTS.full;
   const layout = isCompact ? LAYOUTS.compact : fillingLayout;
   const color = getToneToken(tone);
 
   return (
     <View
-      style={[styles.container, !isCompact && (isWindowShort ? styles.short : styles.full), style]}
+      style={[styles.container, !isCompact && (isShortWindow ? styles.short : styles.full), style]}
     >
       {icon && (
         <View style={[styles.emblem, { width: layout.diameter, height: layout.diameter }]}>

@@ -2,7 +2,7 @@ import { useWindowDimensions } from "react-native";
 
 const MIN_TALL_WINDOW_HEIGHT = 740;
 
-/** True on a phone that has no room for a screen's illustration above its controls. */
+/** True on a phone that has no room for a full-size illustration or heading above the controls. */
 const useIsShortWindow = () => useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT;
 
 export default useIsShortWindow;

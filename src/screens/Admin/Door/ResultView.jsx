@@ -1,10 +1,11 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 import spacing, { radii } from "@assets/spacing";
 import AppText from "@components/AppText";
 import Screen from "@components/Screen";
 import Skeleton from "@components/Skeleton";
 import Surface from "@components/Surface";
+import useIsShortWindow from "@hooks/useIsShortWindow";
 import CheckingIndicator from "./CheckingIndicator";
 import DoorHeader from "./DoorHeader";
 import { DOOR_OUTCOMES } from "./doorOutcomes";
@@ -13,12 +14,9 @@ import ResultActions from "./ResultActions";
 import ResultHeading from "./ResultHeading";
 import useResultSubtitle from "./useResultSubtitle";
 
-/** Below this window height the heading shrinks, so that the table shows without scrolling. */
-const MIN_HEIGHT_FOR_FULL_HEADING = 720;
-
 const ResultView = ({ check, reservation, onNext }) => {
   const { t } = useTranslation();
-  const isCompact = useWindowDimensions().height < MIN_HEIGHT_FOR_FULL_HEADING;
+  const isCompact = useIsShortWindow();
   const { outcome, request, reservationId } = check.result;
   const { color, isUnmatched } = DOOR_OUTCOMES[outcome];
   const subtitle = useResultSubtitle(check.result, reservation);

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import Check from "lucide-react-native/icons/check";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import spacing from "@assets/spacing";
 import AppText from "@components/AppText";
 import BottomBar from "@components/BottomBar";
@@ -12,16 +12,14 @@ import TemporaryPasswordCard from "@components/member/TemporaryPasswordCard";
 import Notice from "@components/Notice";
 import Screen from "@components/Screen";
 import ScreenHeader from "@components/ScreenHeader";
+import useIsShortWindow from "@hooks/useIsShortWindow";
 import routeNames from "@navigation/routeNames";
-
-/** In a shorter window the icon would push the password's note under the buttons. */
-const MIN_HEIGHT_FOR_ICON = 640;
 
 /** `member.temporaryPassword` is null when a retry finds the account already in use. */
 const MemberCreated = ({ member }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { height } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
   const { userId, displayName, temporaryPassword } = member;
 
   return (
@@ -43,7 +41,7 @@ const MemberCreated = ({ member }) => {
       }
     >
       <View style={styles.heading}>
-        {height >= MIN_HEIGHT_FOR_ICON && <IconDisc icon={Check} tone="success" size={64} />}
+        {!isShortWindow && <IconDisc icon={Check} tone="success" size={64} />}
         <AppText role="heading" variant="title" align="center">
           {t("members.created")}
         </AppText>
