@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import spacing from "@assets/spacing";
 import useFormatters from "@hooks/useFormatters";
+import useIsNarrowWindow from "@hooks/useIsNarrowWindow";
 import useNow from "@hooks/useNow";
 import AppText from "../AppText";
 import IconButton from "../IconButton";
@@ -27,6 +28,7 @@ import useVisibleHall from "./useVisibleHall";
  * @param {boolean} [props.isLoading] Keeps the chosen hall and view while another night loads.
  * @param {(table: object, status: string) => boolean} [props.isTableSelectable] Default: it is free.
  * @param {Record<string, import("./tableViews").Caption>} [props.captions] By table id.
+ * @param {string[]} [props.legendStatuses] Default: every status that a table has on a night.
  * @param {(table: object, status: string) => void} props.onTablePress Only for a selectable table.
  * @param {(table: object, status: string) => void} [props.onUnselectablePress] Default: a toast
  *   that gives the status, or says that a free table is too small.
@@ -40,6 +42,7 @@ const HallBrowser = ({
   suggestedTableIds = [],
   ownHoldId,
   captions,
+  legendStatuses,
   hasFreeCount = false,
   isLoading = false,
   isTableSelectable,
@@ -49,6 +52,7 @@ const HallBrowser = ({
   const { t } = useTranslation();
   const { translateField } = useFormatters();
   const now = useNow();
+  const isNarrow = useIsNarrowWindow();
   const [isListVisible, setIsListVisible] = useState(false);
   const focusedTableId = selectedTableId ?? suggestedTableIds[0];
   const focusedTable = tables.find((table) => table.id === focusedTableId);
@@ -84,7 +88,10 @@ const HallBrowser = ({
         tableViews={tableViews}
         onTablePress={handleTablePress}
       />
-      <PlanLegend hasSuggestions={tableViews.some(({ isSuggested }) => isSuggested)} />
+      <PlanLegend
+        statuses={legendStatuses}
+        hasSuggestions={tableViews.some(({ isSuggested }) => isSuggested)}
+      />
     </>
   );
 
@@ -95,6 +102,7 @@ const HallBrowser = ({
           label={t("floor.halls")}
           options={halls.map((item) => ({ value: item.id, label: translateField(item, "name") }))}
           value={hall.id}
+          isDense={isNarrow}
           onChange={showHall}
           style={styles.tabs}
         />

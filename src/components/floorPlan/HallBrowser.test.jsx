@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { buildAvailability, buildHall, buildTable, NOW } from "@tests/app/support/builders";
+import { mockWindowSize } from "@tests/app/support/mockWindowSize";
 import { advanceTime, renderScreen } from "@tests/app/support/renderScreen";
 import HallBrowser from "./HallBrowser";
 
@@ -28,9 +29,17 @@ const renderBrowser = async (props) => {
 
 const getTable = (label) => screen.getByRole("button", { name: new RegExp(`^${label},`) });
 
+afterEach(() => jest.restoreAllMocks());
+
 test("a table's label gives its status, seats and minimum spend", async () => {
   await renderBrowser();
   expect(getTable("T12")).toHaveAccessibleName("T12, free, 6 seats, minimum spend 250 ₼");
+});
+
+test("the hall tabs are dense in a narrow window", async () => {
+  mockWindowSize({ width: 320 });
+  await renderBrowser();
+  expect(screen.getByRole("tab", { name: "Terrace" })).toHaveStyle({ paddingHorizontal: 4 });
 });
 
 test("the plan labels its stairs and exits", async () => {

@@ -8,7 +8,7 @@ import TableBadge from "./TableBadge";
 import { getTableLook } from "./tableLooks";
 import TableTop from "./TableTop";
 
-const STATUSES = ["free", "held", "reserved", "unavailable"];
+const NIGHT_STATUSES = ["free", "held", "reserved", "unavailable"];
 const SWATCH_SIZE = 14;
 
 const LegendEntry = ({ label, children }) => (
@@ -21,12 +21,12 @@ const LegendEntry = ({ label, children }) => (
 );
 
 /** Hidden from screen readers, which hear each table's status in its label. */
-const PlanLegend = ({ hasSuggestions }) => {
+const PlanLegend = ({ statuses = NIGHT_STATUSES, hasSuggestions }) => {
   const { t } = useTranslation();
 
   return (
     <View aria-hidden style={styles.legend}>
-      {STATUSES.map((status) => (
+      {statuses.map((status) => (
         <LegendEntry key={status} label={t(`floor.statuses.${status}`)}>
           <Svg width={SWATCH_SIZE} height={SWATCH_SIZE}>
             <TableTop

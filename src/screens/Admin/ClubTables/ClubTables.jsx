@@ -12,6 +12,9 @@ import useResource from "@hooks/useResource";
 import useSheetState from "@hooks/useSheetState";
 import TableSheet from "./TableSheet";
 
+/** A table is held or reserved only for a night, and this plan shows no night. */
+const STANDING_STATUSES = ["free", "unavailable"];
+
 const ClubTables = () => {
   const { t } = useTranslation();
   const resources = [useResource("halls"), useResource("mapFeatures"), useResource("tables")];
@@ -30,6 +33,7 @@ const ClubTables = () => {
             features={features}
             tables={tables}
             selectedTableId={tableSheet.subject?.id}
+            legendStatuses={STANDING_STATUSES}
             isTableSelectable={() => true}
             onTablePress={tableSheet.open}
           />

@@ -46,6 +46,14 @@ test("frees an unavailable table", async () => {
   expect(await saveTable()).toMatchObject({ status: "free" });
 });
 
+test("the legend lists only the standing statuses", async () => {
+  await renderTables();
+  const legendEntries = screen.getAllByText(/^(Free|Held|Reserved|Unavailable)$/, {
+    includeHiddenElements: true,
+  });
+  expect(legendEntries.map(({ children }) => children[0])).toEqual(["Free", "Unavailable"]);
+});
+
 test("says when the club has no halls", async () => {
   await renderTables({ halls: [] });
   expect(screen.getByText("The floor plan is on its way")).toBeOnTheScreen();

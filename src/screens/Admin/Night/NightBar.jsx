@@ -10,8 +10,8 @@ import spacing from "@assets/spacing";
 import BottomBar from "@components/BottomBar";
 import Button from "@components/Button";
 import IconButton from "@components/IconButton";
+import useIsNarrowWindow from "@hooks/useIsNarrowWindow";
 import routeNames from "@navigation/routeNames";
-import useIsNarrowWindow from "./useIsNarrowWindow";
 
 const NightBar = ({ businessDate }) => {
   const { t } = useTranslation();

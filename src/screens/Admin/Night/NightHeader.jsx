@@ -6,7 +6,7 @@ import Button from "@components/Button";
 import CalendarSheet from "@components/CalendarSheet";
 import ScreenHeader from "@components/ScreenHeader";
 import useFormatters from "@hooks/useFormatters";
-import useIsNarrowWindow from "./useIsNarrowWindow";
+import useIsNarrowWindow from "@hooks/useIsNarrowWindow";
 
 const MAX_DAYS_AHEAD = 366;
 

@@ -12,13 +12,13 @@ import CancelReservationSheet from "@components/reservation/CancelReservationShe
 import ChangeTimeSheet from "@components/reservation/ChangeTimeSheet";
 import SearchField from "@components/SearchField";
 import SegmentedControl from "@components/SegmentedControl";
+import useIsNarrowWindow from "@hooks/useIsNarrowWindow";
 import useSheetState from "@hooks/useSheetState";
 import routeNames from "@navigation/routeNames";
 import EmptyNightList from "./EmptyNightList";
 import NightCounts from "./NightCounts";
 import { filterByTab, getInitialTab, NIGHT_TABS } from "./nightTabs";
 import PartyCard from "./PartyCard";
-import useIsNarrowWindow from "./useIsNarrowWindow";
 
 const NightList = ({ reservations, businessDate, tonight, banner }) => {
   const { t } = useTranslation();
