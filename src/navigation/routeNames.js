@@ -25,7 +25,10 @@ const routeNames = {
   reservationDetail: "ReservationDetail",
   venue: "Venue",
   wallet: "Wallet",
-  /** `{ businessDate?, tableId? }` presets a table; `{ sourceReservationId }` books again. */
+  /**
+   * `{ businessDate?, tableId? }` presets a table; `{ sourceReservationId }` books again;
+   * `{ member: { memberCardId, displayName, cardNumber } }` presets whom an admin books for.
+   */
   wizard: "Wizard",
 
   adminQueue: "AdminQueue",

@@ -194,7 +194,6 @@ test("an admin books for a member found by card", async () => {
   await openGuestsStep(page);
   await getTab(page, "Member").click();
   await page.getByLabel("Member’s card number").fill("9940 1200 6312 7408");
-  await getButton(page, "Find member").click();
   await openConfirmStep(page);
   await expect(page.getByTestId("receipt")).toContainText("İlqar Qasımov");
   await getButton(page, "Reserve T12").click();

@@ -14,6 +14,7 @@ import {
   signIn,
 } from "./support";
 import { openAdminSectionApp } from "./support/adminArea";
+import { openConfirmStep, openGuestsStep, pickNight } from "./support/wizard";
 
 const t = createTranslator("en");
 
@@ -181,4 +182,15 @@ test("a restricted admin can charge a card but not top it up", async () => {
   await page.getByLabel("Amount").fill("18");
   await confirmSheet(page, "Deduct 18.00");
   expect(await readBalance()).toBe(13200);
+});
+
+test("reserving from a member's screen presets that member", async () => {
+  const { page } = await openIlqar("door");
+  await getTab(page, "Reservations").click();
+  await getButton(page, "Reserve a table").click();
+  await pickNight(page);
+  await openGuestsStep(page);
+  await openConfirmStep(page);
+
+  await expect(page.getByTestId("receipt")).toContainText("İlqar Qasımov");
 });

@@ -140,9 +140,8 @@ export default [
       await controls.pressContinue();
       await capture("wizard-admin-non-member");
       await page.getByRole("tab", { name: t("wizard.party.kinds.member"), exact: true }).click();
-      await page.getByLabel(t("wizard.party.cardNumber")).fill("9940 1200 7733 4821");
       await capture("wizard-admin-lookup");
-      await controls.press(t("wizard.party.find"));
+      await page.getByLabel(t("wizard.party.cardNumber")).fill("9940 1200 7733 4821");
       await controls.waitForText("Leyla Məmmədova");
       await capture("wizard-admin-member");
       await controls.pressContinue();
@@ -150,7 +149,7 @@ export default [
       await controls.pressContinue();
       await page.getByRole("switch", { name: t("wizard.bill.cancelService") }).click();
       await controls.pressMatching(t("wizard.bill.discount"));
-      await page.getByLabel(t("wizard.bill.amount")).fill("12,50");
+      await page.getByLabel(t("bill.amount")).fill("12,50");
       await capture("wizard-admin-discount");
       await controls.press(t("wizard.bill.apply"));
       await capture("wizard-admin-confirm");

@@ -17,6 +17,7 @@ import CardsSection from "./CardsSection";
 import MemberIdentity from "./MemberIdentity";
 import RefundSheet from "./RefundSheet";
 import ReservationsSection from "./ReservationsSection";
+import ReserveForMemberButton from "./ReserveForMemberButton";
 import ReversalSheet from "./ReversalSheet";
 import TransactionsHeader from "./TransactionsHeader";
 import UnconfirmedBanner from "./UnconfirmedBanner";
@@ -70,7 +71,12 @@ const MemberContent = ({ member, cards, searchToken }) => {
         onChange={setSection}
       />
       {section === "cards" && <CardsSection member={member} cards={orderedCards} owner={owner} />}
-      {section === "reservations" && <ReservationsSection userId={member.id} />}
+      {section === "reservations" && (
+        <>
+          <ReserveForMemberButton member={member} cards={orderedCards} />
+          <ReservationsSection userId={member.id} />
+        </>
+      )}
       {section === "account" && <AccountSection member={member} />}
       {hasTransactionList && <TransactionsHeader transactions={transactions} />}
     </View>

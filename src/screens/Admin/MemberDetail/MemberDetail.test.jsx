@@ -2,13 +2,14 @@ import { screen } from "@testing-library/react-native";
 import { Linking, Share } from "react-native";
 import {
   buildManagerProfile,
+  buildMemberCard,
   buildProfile,
   buildReservation,
   NOW,
 } from "@tests/app/support/builders";
 import { mockFunctions } from "@tests/app/support/mockFunctions";
 import { renderMemberDetail } from "@tests/app/support/renderMemberDetail";
-import { advanceTime, FAILED, LOADING } from "@tests/app/support/renderScreen";
+import { advanceTime, FAILED, LOADING, SHEET_ANIMATION_MS } from "@tests/app/support/renderScreen";
 
 const ACCESS_ACTIONS = /Reset password|Change role|Disable account/;
 
@@ -29,7 +30,7 @@ const resetPassword = async (memberFields) => {
   const view = await renderAccount(memberFields);
   await view.pressButton("Reset password");
   await view.pressButton("Yes, reset it");
-  await advanceTime(1000);
+  await advanceTime(SHEET_ANIMATION_MS);
   return view;
 };
 
@@ -48,6 +49,35 @@ test("lists upcoming reservations", async () => {
 test("says when there is no reservation", async () => {
   await renderSection("Reservations");
   expect(screen.getByText("No upcoming reservations")).toBeOnTheScreen();
+});
+
+describe("reserving for the member", () => {
+  const blockedCard = buildMemberCard({ blocked: true });
+
+  test("opens the wizard with the first card that is not blocked", async () => {
+    const goldCard = buildMemberCard({ id: "gold", cardNumber: "9940120051860937" });
+    const view = await renderSection("Reservations", { cards: [blockedCard, goldCard] });
+    await view.pressButton("Reserve a table");
+    expect(view.getCurrentRoute()).toMatchObject({
+      name: "Wizard",
+      params: {
+        member: {
+          memberCardId: "gold",
+          displayName: "Leyla Məmmədova",
+          cardNumber: "9940120051860937",
+        },
+      },
+    });
+  });
+
+  test.each([
+    ["whose cards are all blocked", { cards: [blockedCard] }],
+    ["who is disabled", { member: buildProfile({ disabled: true }) }],
+  ])("is not offered for a member %s", async (_name, options) => {
+    await renderSection("Reservations", options);
+    expect(screen.getByText(/^Reserving needs an active account/)).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: "Reserve a table" })).toBeNull();
+  });
 });
 
 test("shows the temporary password after a reset", async () => {

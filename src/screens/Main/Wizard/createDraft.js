@@ -81,6 +81,7 @@ const createDraft = ({ club, params, source, now, isAdmin }) => {
     startAt: getDefaultStartTime({ businessDate, settings, now, isAdmin, preferredStartAt }),
     preferredStartAt,
     table,
+    ...(params.member && { partyKind: "member", member: params.member }),
     ...(source && getRebookingFields({ club, source, table })),
   };
 };

@@ -19,6 +19,7 @@ import { useWizard } from "../WizardContext";
 
 const lookupSchema = v.object({ cardNumber: cardNumberSchema });
 
+/** A complete card number is looked up as it is typed; the button repeats a failed lookup. */
 const MemberLookup = () => {
   const { t } = useTranslation();
   const { draft, dispatch } = useWizard();
@@ -26,13 +27,26 @@ const MemberLookup = () => {
   const form = useSchemaForm(lookupSchema, { cardNumber: "" });
   const lookup = useServerAction(findMemberByCard);
 
-  const findMember = form.handleSubmit(async ({ cardNumber }) => {
+  const findMember = async ({ cardNumber }) => {
     const { isSuccess, response } = await lookup.run({ cardNumber });
     if (isSuccess) {
       Keyboard.dismiss();
       dispatch(partyEdited({ member: { ...response, cardNumber } }));
     }
-  });
+  };
+
+  const handleNumberChange = ({ nativeEvent: { text } }) => {
+    lookup.clearError();
+    const { success, output } = v.safeParse(lookupSchema, { cardNumber: text });
+    if (success) {
+      findMember(output);
+    }
+  };
+
+  const clearMember = () => {
+    form.reset();
+    dispatch(partyEdited({ member: null }));
+  };
 
   if (member) {
     return (
@@ -46,7 +60,7 @@ const MemberLookup = () => {
               label={t("wizard.party.change")}
               variant="text"
               size="small"
-              onPress={() => dispatch(partyEdited({ member: null }))}
+              onPress={clearMember}
             />
           }
         />
@@ -66,15 +80,15 @@ const MemberLookup = () => {
       inputMode="numeric"
       autoComplete="off"
       enterKeyHint="search"
-      onChange={lookup.clearError}
-      onSubmitEditing={findMember}
+      onChange={handleNumberChange}
+      onSubmitEditing={form.handleSubmit(findMember)}
       trailing={
         <IconButton
           icon={Search}
           variant="primary"
           label={t("wizard.party.find")}
           isBusy={lookup.isPending}
-          onPress={findMember}
+          onPress={form.handleSubmit(findMember)}
         />
       }
     />

@@ -1,7 +1,7 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { buildManagerProfile, buildMemberCard } from "@tests/app/support/builders";
-import { rejectWithRefusal } from "@tests/app/support/mockFunctions";
-import { getButton, renderWizard } from "@tests/app/support/renderWizard";
+import { rejectAsUnreachable, rejectWithRefusal } from "@tests/app/support/mockFunctions";
+import { createDeferredResponse, getButton, renderWizard } from "@tests/app/support/renderWizard";
 
 const openGuestsStep = async (options) => {
   const view = await renderWizard(options);
@@ -20,10 +20,9 @@ const openAsAdmin = async (tabName, functions) => {
   return view;
 };
 
-const lookUpMember = async (findMemberByCard) => {
+const lookUpMember = async (findMemberByCard, cardNumber = "9940 1200 6312 7408") => {
   const view = await openAsAdmin("Member", { findMemberByCard });
-  await view.user.paste(screen.getByLabelText("Member’s card number"), "9940 1200 6312 7408");
-  await view.press("Find member");
+  await view.user.paste(screen.getByLabelText("Member’s card number"), cardNumber);
   return view;
 };
 
@@ -86,11 +85,38 @@ describe("booking for someone else", () => {
   });
 
   test("an admin books on the card that was found", async () => {
-    const { submitRequest } = await lookUpMember(() => ({
-      userId: "ilqar",
+    const lookup = createDeferredResponse();
+    const { submitRequest } = await lookUpMember(lookup.handler);
+    await act(async () =>
+      lookup.resolve({ userId: "ilqar", memberCardId: "ilqar-blue", displayName: "İlqar Qasımov" }),
+    );
+
+    expect(await submitRequest()).toMatchObject({ memberCardId: "ilqar-blue" });
+  });
+
+  test("an incomplete card number is not looked up", async () => {
+    const { server } = await lookUpMember(rejectAsUnreachable, "9940 1200 6312 740");
+    expect(server.findMemberByCard).not.toHaveBeenCalled();
+  });
+
+  test("a failed lookup can be repeated", async () => {
+    const { server, press } = await lookUpMember(rejectAsUnreachable);
+    await press("Find member");
+
+    expect(server.findMemberByCard).toHaveBeenCalledTimes(2);
+  });
+
+  test("an admin books for the member that the route presets", async () => {
+    const member = {
       memberCardId: "ilqar-blue",
       displayName: "İlqar Qasımov",
-    }));
+      cardNumber: "9940120063127408",
+    };
+    const { submitRequest } = await openGuestsStep({
+      params: { businessDate: "2027-01-16", tableId: "T12", member },
+      resources: { profile: buildManagerProfile() },
+    });
+
     expect(await submitRequest()).toMatchObject({ memberCardId: "ilqar-blue" });
   });
 
