@@ -1,36 +1,23 @@
 import Banknote from "lucide-react-native/icons/banknote";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { maskCardNumber } from "@khazri/domain/cards";
-import { radii, sizes } from "@assets/spacing";
-import BlockedTag from "@components/card/BlockedTag";
-import CardSurface from "@components/card/CardSurface";
+import CardRadioRow from "@components/card/CardRadioRow";
 import MoneyField from "@components/MoneyField";
 import RadioRow from "@components/RadioRow";
 import Surface from "@components/Surface";
-import useFormatters from "@hooks/useFormatters";
 import AmountRow from "./AmountRow";
 import { isCardUsable } from "./usePaymentForm";
 
 const PaymentFields = ({ total, cards, paymentForm }) => {
   const { t } = useTranslation();
-  const { formatMoney } = useFormatters();
   const { form, card: selectedCard, tillAmount, selectCard } = paymentForm;
 
   const renderCard = (card) => (
-    <RadioRow
+    <CardRadioRow
       key={card.id}
-      leading={
-        <View style={styles.thumbnail}>
-          <CardSurface card={card} radius={radii.small} />
-        </View>
-      }
-      title={maskCardNumber(card.cardNumber)}
-      subtitle={t("bill.payment.balance", { amount: formatMoney(card.balance) })}
+      card={card}
       isSelected={card === selectedCard}
       isDisabled={!isCardUsable(card)}
       onPress={() => selectCard(card.id)}
-      {...(card.blocked && { trailing: <BlockedTag /> })}
     />
   );
 
@@ -57,7 +44,3 @@ const PaymentFields = ({ total, cards, paymentForm }) => {
 };
 
 export default PaymentFields;
-
-const styles = StyleSheet.create({
-  thumbnail: { width: sizes.touchTarget, height: 30 },
-});

@@ -77,3 +77,13 @@ test("a manager's adjustments are sent with the reduced total", async () => {
     expectedTotal: 7750,
   });
 });
+
+test("a preset discount is a percentage of the subtotal", async () => {
+  const { press, server } = await openConfirmStep({ profile: buildManagerProfile() });
+  await press(/^Discount/);
+  await press("10%");
+  await press("Apply");
+  await press("Reserve T12");
+
+  expect(server.createReservation.mock.calls[0][0]).toMatchObject({ discount: 900 });
+});
