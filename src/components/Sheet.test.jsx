@@ -1,15 +1,13 @@
 import { render, screen, userEvent } from "@testing-library/react-native";
 import { Modal, Platform } from "react-native";
-import { advanceTime } from "@tests/app/support/renderScreen";
+import { advanceTime, SHEET_ANIMATION_MS } from "@tests/app/support/renderScreen";
 import Button from "./Button";
 import Sheet from "./Sheet";
-
-const ANIMATION_MS = 1000;
 
 const renderClosingSheet = async (props) => {
   const sheetProps = { title: "Top up", onClose: jest.fn(), ...props };
   render(<Sheet isVisible {...sheetProps} />);
-  await advanceTime(ANIMATION_MS);
+  await advanceTime(SHEET_ANIMATION_MS);
   screen.rerender(<Sheet isVisible={false} {...sheetProps} />);
 };
 
@@ -19,7 +17,7 @@ test.each(["android", "ios"])("reports once that it is hidden on %s", async (os)
   jest.replaceProperty(Platform, "OS", os);
   const onHidden = jest.fn();
   await renderClosingSheet({ onHidden });
-  await advanceTime(ANIMATION_MS);
+  await advanceTime(SHEET_ANIMATION_MS);
   expect(onHidden).toHaveBeenCalledTimes(1);
 });
 

@@ -1,7 +1,7 @@
 import { screen, within } from "@testing-library/react-native";
 import { buildManagerProfile } from "@tests/app/support/builders";
 import { mockFunctions } from "@tests/app/support/mockFunctions";
-import { advanceTime, renderScreen } from "@tests/app/support/renderScreen";
+import { advanceTime, renderScreen, SHEET_ANIMATION_MS } from "@tests/app/support/renderScreen";
 import AnnouncementComposer from "./AnnouncementComposer";
 
 const renderComposer = async ({ isRestricted, ...options } = {}) => {
@@ -67,7 +67,7 @@ test("closes once the announcement is sent", async () => {
   await writeTexts("English", "Sunrise Set", "On the terrace");
   await pressButton("Review and send");
   await pressButton("Send now");
-  await advanceTime(1000);
+  await advanceTime(SHEET_ANIMATION_MS);
   expect(getCurrentRoute().name).toBe("Previous");
 });
 

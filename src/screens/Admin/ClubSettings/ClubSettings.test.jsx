@@ -2,7 +2,13 @@ import { screen } from "@testing-library/react-native";
 import { getResourceKey } from "@redux/resourceKey";
 import { buildManagerProfile, buildSettings } from "@tests/app/support/builders";
 import { mockFunctions } from "@tests/app/support/mockFunctions";
-import { advanceTime, FAILED, LOADING, renderScreen } from "@tests/app/support/renderScreen";
+import {
+  advanceTime,
+  FAILED,
+  LOADING,
+  renderScreen,
+  SHEET_ANIMATION_MS,
+} from "@tests/app/support/renderScreen";
 import ClubSettings from "./ClubSettings";
 
 const renderSettings = async (
@@ -58,7 +64,7 @@ test("changes the closing hour", async () => {
   const { pressButton, saveSettings } = await renderSettings();
   await pressButton("Closes: 04:00");
   await pressButton("05:00");
-  await advanceTime(1000);
+  await advanceTime(SHEET_ANIMATION_MS);
   expect(await saveSettings()).toEqual({ closeHour: 5 });
 });
 
@@ -66,7 +72,7 @@ test("refuses hours that run through noon", async () => {
   const { pressButton } = await renderSettings();
   await pressButton("Closes: 04:00");
   await pressButton("14:00");
-  await advanceTime(1000);
+  await advanceTime(SHEET_ANIMATION_MS);
   expect(screen.getByRole("alert")).toHaveTextContent("Opening hours cannot run through 12:00.");
 });
 
@@ -74,7 +80,7 @@ test("closes a night", async () => {
   const { pressButton, saveSettings } = await renderSettings();
   await pressButton("Add a date");
   await pressButton(/23 Jan/);
-  await advanceTime(1000);
+  await advanceTime(SHEET_ANIMATION_MS);
   expect(await saveSettings()).toEqual({ closedDates: ["2027-01-23"] });
 });
 
@@ -88,7 +94,7 @@ test("says how many reservations stay on a night that is being closed", async ()
   ]);
   await pressButton("Add a date");
   await pressButton(/23 Jan/);
-  await advanceTime(1000);
+  await advanceTime(SHEET_ANIMATION_MS);
   expect(screen.getByText("Sat 23 Jan has 2 reservations")).toBeOnTheScreen();
 });
 

@@ -1,6 +1,7 @@
 import { screen, within } from "@testing-library/react-native";
 import { Modal } from "react-native";
 import { mockFunctions, rejectAsUnreachable } from "@tests/app/support/mockFunctions";
+import { pressButtonsInOrder } from "@tests/app/support/pressButtonsInOrder";
 import { renderMemberDetail } from "@tests/app/support/renderMemberDetail";
 import { advanceTime, SHEET_ANIMATION_MS } from "@tests/app/support/renderScreen";
 
@@ -12,10 +13,7 @@ const getSheet = () => within(screen.UNSAFE_getByType(Modal));
 const loseTopUpResponse = async (resolveTransaction = () => ({ isCommitted: true })) => {
   const mocks = mockFunctions({ topUpCard: rejectAsUnreachable, resolveTransaction });
   const { user, pressButton } = await renderMemberDetail();
-  const pressButtonAndWait = async (name) => {
-    await pressButton(name);
-    await advanceTime(SHEET_ANIMATION_MS);
-  };
+  const pressButtonAndWait = (name) => pressButtonsInOrder(user, [name]);
   const checkInSheet = async () => {
     await user.press(getSheet().getByRole("button", { name: "Check the result" }));
     await advanceTime(SHEET_ANIMATION_MS);

@@ -2,10 +2,8 @@ import { screen } from "@testing-library/react-native";
 import { buildMenuItem, buildReservation, parseBakuTime } from "@tests/app/support/builders";
 import { mockFunctions, rejectWithRefusal } from "@tests/app/support/mockFunctions";
 import { renderReservationScreen } from "@tests/app/support/renderReservationScreen";
-import { advanceTime, FAILED, LOADING } from "@tests/app/support/renderScreen";
+import { advanceTime, FAILED, LOADING, SHEET_ANIMATION_MS } from "@tests/app/support/renderScreen";
 import PreOrder from "./PreOrder";
-
-const SHEET_ANIMATION_MS = 1000;
 
 const renderPreOrder = async (options) => {
   const rendered = await renderReservationScreen(PreOrder, buildReservation(), options);

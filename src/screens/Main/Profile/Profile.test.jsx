@@ -2,6 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { savePreferences } from "@api/services/accountService";
 import { buildManagerProfile } from "@tests/app/support/builders";
 import { mockFunctions, rejectWithRefusal } from "@tests/app/support/mockFunctions";
+import { pressButtonsInOrder } from "@tests/app/support/pressButtonsInOrder";
 import {
   advanceTime,
   FAILED,
@@ -20,8 +21,7 @@ jest.mock("@api/services/sessionService", () => ({ endAuthSession: jest.fn() }))
 
 const pressInSheet = async (user, name) => {
   await advanceTime(SHEET_ANIMATION_MS);
-  await user.press(screen.getByRole("button", { name }));
-  await advanceTime(SHEET_ANIMATION_MS);
+  await pressButtonsInOrder(user, [name]);
 };
 
 const renderWithPermission = (permission) => {

@@ -2,7 +2,7 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { Linking } from "react-native";
 import { connectionEstablished, connectionLost } from "@redux/slices/connectionSlice";
 import { buildSettings } from "@tests/app/support/builders";
-import { advanceTime, FAILED, LOADING } from "@tests/app/support/renderScreen";
+import { advanceTime, FAILED, LOADING, SHEET_ANIMATION_MS } from "@tests/app/support/renderScreen";
 import {
   AVAILABILITY_KEY,
   getButton,
@@ -68,9 +68,9 @@ describe("booking switched off", () => {
     const { fillWizard, deliverResource, press, getCurrentRoute } = await renderWizard();
     await fillWizard();
     await deliverResource("reservationSettings", DISABLED_SETTINGS);
-    await advanceTime(1000);
+    await advanceTime(SHEET_ANIMATION_MS);
     await press("Not now");
-    await advanceTime(1000);
+    await advanceTime(SHEET_ANIMATION_MS);
 
     expect(getCurrentRoute().name).toBe("Previous");
   });
