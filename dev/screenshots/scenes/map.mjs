@@ -49,7 +49,7 @@ export default [
       await reserveTables(backend, getNightDate(now, 0));
     },
     run: async (context) => {
-      const { page, app, t, capture } = context;
+      const { page, t, capture } = context;
       await openMap(context);
       await getTable(page, "T12").waitFor();
       await capture("map-full");
@@ -57,10 +57,6 @@ export default [
       await capture("map-closed");
       await pressButton(page, t("floor.pickNight"));
       await capture("map-calendar");
-      await pressButton(page, t("ui.close"));
-      app.interceptListeners("stalled");
-      await page.getByRole("button", { name: t("floor.showNight", { night: "" }).trim() }).click();
-      await capture("map-loading");
     },
   },
   {

@@ -2,16 +2,14 @@ import Sofa from "lucide-react-native/icons/sofa";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import spacing from "@assets/spacing";
+import compareLabels from "@utils/compareLabels";
 import StateMessage from "../StateMessage";
 import TableRow from "./TableRow";
-
-/** Pads the numbers, so that T9 sorts before T10. */
-const getSortKey = ({ table }) => table.label.replace(/\d+/g, (digits) => digits.padStart(6, "0"));
 
 const compareTableViews = (first, second) =>
   Number(second.isSuggested) - Number(first.isSuggested) ||
   Number(second.isSelectable) - Number(first.isSelectable) ||
-  (getSortKey(first) < getSortKey(second) ? -1 : 1);
+  compareLabels(first.table.label, second.table.label);
 
 /** One hall's tables: suggested, then selectable, then the rest. */
 const TableList = ({ tableViews, onTablePress }) => {

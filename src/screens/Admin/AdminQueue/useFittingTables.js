@@ -2,9 +2,12 @@ import { getPartySizeError } from "@khazri/domain/bookingRules";
 import { getTableStatus } from "@khazri/domain/tableStatus";
 import useNow from "@hooks/useNow";
 import useResource from "@hooks/useResource";
+import compareLabels from "@utils/compareLabels";
 
 const compareBestFitFirst = (first, second) =>
-  first.seats - second.seats || first.minSpend - second.minSpend;
+  first.seats - second.seats ||
+  first.minSpend - second.minSpend ||
+  compareLabels(first.label, second.label);
 
 /** Returns, as a resource, the free tables that seat `entry`'s party, each with its `hall`. */
 const useFittingTables = ({ businessDate, guestCount }) => {

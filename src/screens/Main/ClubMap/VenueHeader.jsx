@@ -71,12 +71,14 @@ const VenueHeader = ({ settings }) => {
             <AppText variant="small" color="accent">
               {street}
             </AppText>
-            <View style={styles.hours}>
-              <Icon icon={Clock} size={12} color="textMuted" />
-              <AppText variant="small" color="textMuted">
-                {hours}
-              </AppText>
-            </View>
+            {settings && (
+              <View style={styles.hours}>
+                <Icon icon={Clock} size={12} color="textMuted" />
+                <AppText variant="small" color="textMuted">
+                  {hours}
+                </AppText>
+              </View>
+            )}
           </Touchable>
         )}
       </View>
