@@ -9,7 +9,7 @@ const SCENES_DIRECTORY = new URL("scenes/", import.meta.url);
  * @property {object} [appOptions] See launchApp.
  * @property {(backend: object) => Promise<void>} [prepare] Runs before the app opens.
  * @property {(context: object) => Promise<void>} run Receives the members of the backend driver,
- *   and `page`, `app`, `language`, `t` and `capture`.
+ *   and `page`, `app`, `language`, `t` and `captureScreenshot`.
  */
 
 const loadSceneFile = async (fileName) => {

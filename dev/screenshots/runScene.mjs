@@ -21,7 +21,7 @@ export const runScene = async ({ scene, variant, browser, backend, ports }) => {
   const t = createTranslator(language);
   const screenDefects = [];
 
-  const capture = async (name) => {
+  const captureScreenshot = async (name) => {
     await waitForStableScreen({ page, t }, { isLoading: name.endsWith("-loading") });
     await page.screenshot({ path: path.join("screenshots", variant.name, `${name}.png`) });
     const defects = [...(await findTextDefects(page)), ...(await findControlDefects(page))];
@@ -32,7 +32,7 @@ export const runScene = async ({ scene, variant, browser, backend, ports }) => {
     if (scene.username) {
       await signIn(page, scene.username);
     }
-    await scene.run({ ...backend, app, page, language, t, capture });
+    await scene.run({ ...backend, app, page, language, t, captureScreenshot });
     const defects = new Set([...app.errors, ...screenDefects]);
     if (defects.size > 0) {
       throw new Error(`The scene has defects:\n${[...defects].join("\n")}`);

@@ -7,34 +7,34 @@ const openProfile = (page, t) => page.getByRole("tab", { name: t("common.tabs.pr
 export default [
   {
     name: "login",
-    run: async ({ page, app, t, capture, callFunctionAs }) => {
+    run: async ({ page, app, t, captureScreenshot, callFunctionAs }) => {
       await page.getByText(t("common.callClub")).waitFor();
-      await capture("login");
+      await captureScreenshot("login");
 
       await pressButton(page, t("auth.signIn"));
-      await capture("login-field-errors");
+      await captureScreenshot("login-field-errors");
 
       await page.getByRole("textbox", { name: t("auth.loginIdentifier") }).fill("050 123 45 67");
       await page.getByRole("textbox", { name: t("auth.password") }).fill("not-the-password");
       await pressButton(page, t("auth.signIn"));
       await page.getByRole("alert").waitFor();
-      await capture("login-refused");
+      await captureScreenshot("login-refused");
 
       await app.goOffline();
       await pressButton(page, t("auth.signIn"));
       await page.getByText(t("common.unreachable")).waitFor();
-      await capture("login-offline");
+      await captureScreenshot("login-offline");
 
       await app.goOnline();
       await signIn(page, "leyla");
       await callFunctionAs("manager", "setMemberDisabled", { userId: "leyla", disabled: true });
       await page.getByText(t("auth.sessionExpired")).waitFor();
-      await capture("login-session-ended");
+      await captureScreenshot("login-session-ended");
     },
   },
   {
     name: "newMember",
-    run: async ({ page, app, t, capture, database, callFunctionAs }) => {
+    run: async ({ page, app, t, captureScreenshot, database, callFunctionAs }) => {
       const { userId, temporaryPassword } = await callFunctionAs("manager", "createMember", {
         clientRequestId: "new-member",
         displayName: "Məhəmmədəli Hacıbəyov",
@@ -44,48 +44,48 @@ export default [
       await addCard({ database }, { userId, balance: 12345650 });
       await signIn(page, "mahammadali", { password: temporaryPassword });
       await page.getByText(t("auth.choosePasswordTitle")).waitFor();
-      await capture("password-choose");
+      await captureScreenshot("password-choose");
 
       for (const name of [t("auth.newPassword"), t("auth.repeatedPassword")]) {
         await page.getByRole("textbox", { name, exact: true }).fill("my-own-password");
       }
       await pressButton(page, t("auth.savePassword"));
       await page.getByText(t("home.invitationTitle")).waitFor();
-      await capture("home-new-member");
+      await captureScreenshot("home-new-member");
 
       await page.getByText(t("cards.balance")).click();
       await app.goOffline();
-      await capture("home-new-member-card-back-offline");
+      await captureScreenshot("home-new-member-card-back-offline");
     },
   },
   {
     name: "profile",
     username: "leyla",
-    run: async ({ page, app, t, capture }) => {
+    run: async ({ page, app, t, captureScreenshot }) => {
       await openProfile(page, t);
-      await capture("profile");
+      await captureScreenshot("profile");
 
       await pressButton(page, t("profile.changePhoto"));
-      await capture("profile-photo");
+      await captureScreenshot("profile-photo");
       await pressButton(page, t("ui.close"));
 
       await pressButton(page, t("profile.logOut"));
-      await capture("profile-log-out");
+      await captureScreenshot("profile-log-out");
       await pressButton(page, t("ui.cancel"));
 
       await app.evaluateFakes((fakes) => fakes.notifier.setPermission("denied"));
       await pressButton(page, t("profile.changePassword"));
       await pressButton(page, t("auth.savePassword"));
-      await capture("password-change-errors");
+      await captureScreenshot("password-change-errors");
       await pressButton(page, t("ui.back"));
 
       await pressButton(page, t("profile.deleteAccount"));
-      await capture("profile-delete-account");
+      await captureScreenshot("profile-delete-account");
       await pressButton(page, t("ui.back"));
 
       await app.goOffline();
       await page.getByText("@leyla").scrollIntoViewIfNeeded();
-      await capture("profile-offline-permission-denied");
+      await captureScreenshot("profile-offline-permission-denied");
     },
   },
 ];

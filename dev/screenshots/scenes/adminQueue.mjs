@@ -16,26 +16,26 @@ export default [
       await addQueueEntry(backend, { userId: "ilqar", state: "expired" });
     },
     run: async (context) => {
-      const { page, app, t, capture, callFunctionAs, findDocuments } = context;
+      const { page, app, t, captureScreenshot, callFunctionAs, findDocuments } = context;
       await openAdminArea(context);
       await pressButton(page, t("adminQueue.title"));
       const admitButton = page.getByRole("button", { name: t("adminQueue.admit") }).first();
       await admitButton.waitFor();
-      await capture("admin-queue");
+      await captureScreenshot("admin-queue");
       await admitButton.click();
       await page.getByRole("radio").nth(1).click();
-      await capture("admin-queue-admit");
+      await captureScreenshot("admin-queue-admit");
       await closeSheet(context);
       await pressButton(page, t("adminQueue.walkIn.title"));
-      await capture("admin-queue-walk-in");
+      await captureScreenshot("admin-queue-walk-in");
       await closeSheet(context);
       for (const { id: queueEntryId } of await findDocuments("queueEntries")) {
         await callFunctionAs("door", "admitQueueEntry", { queueEntryId });
       }
       await waitForHeading(page, t("adminQueue.empty.title"));
-      await capture("admin-queue-empty");
+      await captureScreenshot("admin-queue-empty");
       await app.goOffline();
-      await capture("admin-queue-offline");
+      await captureScreenshot("admin-queue-offline");
     },
   },
 ];

@@ -13,42 +13,42 @@ export default [
     username: "manager",
     prepare: ({ openClubAllDay }) => openClubAllDay(),
     run: async (context) => {
-      const { page, t, capture } = context;
+      const { page, t, captureScreenshot } = context;
       await openAdminArea(context);
       await page.getByRole("searchbox").fill("murad");
       await pressButton(page, t("night.openBill"));
       await page.getByRole("button", { name: t("bill.complete") }).waitFor();
-      await capture("bill-open");
+      await captureScreenshot("bill-open");
       await pressButton(page, t("bill.complete"));
-      await capture("bill-payment-shortfall");
+      await captureScreenshot("bill-payment-shortfall");
       await closeSheet(context);
       await page.getByRole("button", { name: t("receipt.discount") }).click();
       await pressButton(page, "10%");
-      await capture("bill-discount");
+      await captureScreenshot("bill-discount");
       await closeSheet(context);
       await page.getByText(t("receipt.total"), { exact: true }).scrollIntoViewIfNeeded();
-      await capture("bill-totals");
+      await captureScreenshot("bill-totals");
       await page.getByRole("button", { name: t("bill.customLine.title") }).click();
-      await capture("bill-amount");
+      await captureScreenshot("bill-amount");
       await closeSheet(context);
       await pressTab(page, t("bill.menu"));
       await page
         .getByRole("button", { name: t("ui.increase", { label: "" }) })
         .first()
         .click();
-      await capture("bill-menu");
+      await captureScreenshot("bill-menu");
       await pressButton(page, t("bill.addToBill"));
       await pressButton(page, t("bill.complete"));
       await page.getByLabel(t("bill.payment.cardAmount"), { exact: true }).fill("120,50");
-      await capture("bill-payment");
+      await captureScreenshot("bill-payment");
       await pressButton(page, t("common.continue"));
       await page
         .getByRole("button", { name: t("bill.payment.confirm"), disabled: false })
         .waitFor();
-      await capture("bill-review");
+      await captureScreenshot("bill-review");
       await pressButton(page, t("bill.payment.confirm"));
       await page.getByText(t("bill.paid.message")).waitFor();
-      await capture("bill-paid");
+      await captureScreenshot("bill-paid");
     },
   },
   {
@@ -59,20 +59,20 @@ export default [
       await addReservation(backend, { userId: "anna" });
     },
     run: async (context) => {
-      const { page, app, t, capture } = context;
+      const { page, app, t, captureScreenshot } = context;
       await openAdminArea(context);
       await page.getByRole("searchbox").fill("Анна");
       await pressButton(page, t("door.checkIn"));
       await pressButton(page, t("door.undo"));
       await waitForHeading(page, t("door.titles.undone"));
-      await capture("door-undone");
+      await captureScreenshot("door-undone");
       await pressButton(page, t("door.checkIn"));
       await pressButton(page, t("night.openBill"));
       await waitForHeading(page, t("bill.empty.title"));
-      await capture("bill-empty");
+      await captureScreenshot("bill-empty");
       await app.goOffline();
       await page.getByRole("button", { name: t("common.retry") }).waitFor();
-      await capture("bill-offline");
+      await captureScreenshot("bill-offline");
     },
   },
 ];

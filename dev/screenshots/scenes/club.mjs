@@ -15,52 +15,52 @@ export default [
     prepare: ({ updateSettings }) =>
       updateSettings({ closedDates: [3, 9].map((offset) => getNightDate(Date.now(), offset)) }),
     run: async (context) => {
-      const { page, t, capture } = context;
+      const { page, t, captureScreenshot } = context;
       await openAdminSection(context, "club");
-      await capture("club");
+      await captureScreenshot("club");
       await page.getByRole("switch", { name: t("club.booking") }).click();
-      await capture("club-switch-off");
+      await captureScreenshot("club-switch-off");
       await closeSheet(context);
 
       await openClubTool(context, t("club.settings"));
-      await capture("club-settings");
+      await captureScreenshot("club-settings");
       await pressButton(page, new RegExp(t("club.opens")));
-      await capture("club-settings-hours");
+      await captureScreenshot("club-settings-hours");
       await closeSheet(context);
       await page.getByText(t("club.closedDatesHint")).scrollIntoViewIfNeeded();
-      await capture("club-settings-closed-dates");
+      await captureScreenshot("club-settings-closed-dates");
       await goBack(context);
 
       await openClubTool(context, t("club.tables"));
-      await capture("club-tables");
+      await captureScreenshot("club-tables");
       await pressButton(page, /^T12,/);
-      await capture("club-table");
+      await captureScreenshot("club-table");
       await closeSheet(context);
       await goBack(context);
 
       await openClubTool(context, t("club.menu"));
-      await capture("club-menu");
+      await captureScreenshot("club-menu");
       await pressButton(page, /^(Prosecco|Prosekko|Просекко)/);
-      await capture("club-menu-item");
+      await captureScreenshot("club-menu-item");
       await page.getByRole("radio", { name: t("club.icons.shisha") }).scrollIntoViewIfNeeded();
-      await capture("club-menu-item-icons");
+      await captureScreenshot("club-menu-item-icons");
     },
   },
   {
     name: "announcement",
     username: "manager",
     run: async (context) => {
-      const { page, t, capture } = context;
+      const { page, t, captureScreenshot } = context;
       await openAdminSection(context, "club");
       await openClubTool(context, t("club.announcement"));
-      await capture("club-announcement-empty");
+      await captureScreenshot("club-announcement-empty");
       await page.getByLabel(t("club.announcementFields.title")).fill("Sunrise Set");
       await page
         .getByLabel(t("club.announcementFields.body"), { exact: true })
         .fill("Terrace, 03:00");
-      await capture("club-announcement");
+      await captureScreenshot("club-announcement");
       await pressButton(page, t("club.reviewAndSend"));
-      await capture("club-announcement-review");
+      await captureScreenshot("club-announcement-review");
     },
   },
   {
@@ -79,20 +79,20 @@ export default [
       });
     },
     run: async (context) => {
-      const { page, app, t, capture } = context;
+      const { page, app, t, captureScreenshot } = context;
       await openAdminSection(context, "club");
       await openClubTool(context, t("summary.title"));
       await page.getByText(t("summary.billsByCard")).hover();
-      await capture("summary");
+      await captureScreenshot("summary");
       await page.mouse.wheel(0, 720);
-      await capture("summary-activity");
+      await captureScreenshot("summary-activity");
       await pressButton(page, t("summary.previousNight"));
       await page.getByText(t("summary.billsByCard")).waitFor();
-      await capture("summary-empty");
+      await captureScreenshot("summary-empty");
       await app.goOffline();
       await pressButton(page, t("summary.previousNight"));
       await page.getByText(t("common.offlineTitle")).waitFor();
-      await capture("summary-offline");
+      await captureScreenshot("summary-offline");
     },
   },
   {
@@ -101,7 +101,7 @@ export default [
     prepare: ({ updateSettings }) => updateSettings({ mobileReservationEnabled: false }),
     run: async (context) => {
       await openAdminSection(context, "club");
-      await context.capture("club-restricted");
+      await context.captureScreenshot("club-restricted");
     },
   },
 ];

@@ -27,20 +27,20 @@ export default [
       await addReservation(backend, { guestName: "Samir Əhmədov", status: "seated" });
     },
     run: async (context) => {
-      const { page, app, t, capture, readDocument } = context;
+      const { page, app, t, captureScreenshot, readDocument } = context;
       const readCode = async (id) => (await readDocument(`reservations/${id}`)).entryCode;
       const captureResult = async (code, outcome) => {
         await page.getByLabel(t("door.codeLabel"), { exact: true }).fill(code);
         await pressButton(page, t("door.checkCode"));
         await waitForHeading(page, t(`door.titles.${outcome}`));
-        await capture(`door-${outcome}`);
+        await captureScreenshot(`door-${outcome}`);
         await pressButton(page, t("door.nextGuest"));
       };
       const confirmedCode = await readCode(RESERVATION_IDS.tonightConfirmed);
 
       await openAdminSection(context, "scan");
       await captureResult(confirmedCode, "accepted");
-      await capture("door-scanner");
+      await captureScreenshot("door-scanner");
       await captureResult(confirmedCode, "alreadyCheckedIn");
       await captureResult(await readCode(RESERVATION_IDS.tonightPendingVip), "notConfirmed");
       await captureResult(await readCode(RESERVATION_IDS.leylaUpcoming), "wrongNight");
@@ -55,7 +55,7 @@ export default [
       await pressButton(page, t("ui.close"));
       await app.evaluateFakes((fakes) => fakes.scanner.setPermission("denied"));
       await pressButton(page, t("night.bar.scan"));
-      await capture("door-camera-denied");
+      await captureScreenshot("door-camera-denied");
     },
   },
 ];

@@ -23,53 +23,53 @@ export default [
       await openClubAllDay();
       await addQueueEntry({ database }, { userId: "leyla" });
     },
-    run: async ({ page, app, t, capture }) => {
+    run: async ({ page, app, t, captureScreenshot }) => {
       await getCard(page, "4821").waitFor();
-      await capture("home");
+      await captureScreenshot("home");
       await getCard(page, "4821").click();
-      await capture("home-card-back");
+      await captureScreenshot("home-card-back");
 
       await getCard(page, "4821").click(LONG_PRESS);
       await page.getByText(t("cards.latest")).waitFor();
-      await capture("wallet");
+      await captureScreenshot("wallet");
       await page.getByRole("button", { name: /4821.*420/ }).click(STRIP_POINT);
-      await capture("wallet-open-card");
+      await captureScreenshot("wallet-open-card");
 
       await page.getByRole("button", { name: t("cards.allHistory") }).click();
-      await capture("history-one-card");
+      await captureScreenshot("history-one-card");
       await page.getByRole("button", { name: t("history.allCards") }).click();
-      await capture("history");
+      await captureScreenshot("history");
       await showVisits(page, t);
-      await capture("history-visits");
+      await captureScreenshot("history-visits");
 
       await app.goOffline();
       await app.relaunch();
       await page.getByText(t("home.offlineBooking")).waitFor();
-      await capture("home-offline");
+      await captureScreenshot("home-offline");
       await openHistory(page, t);
-      await capture("history-offline");
+      await captureScreenshot("history-offline");
     },
   },
   {
     name: "no-card",
     username: "anna",
-    run: async ({ page, t, capture }) => {
+    run: async ({ page, t, captureScreenshot }) => {
       await page.getByText(t("cards.emptyTitle")).waitFor();
-      await capture("home-no-card");
+      await captureScreenshot("home-no-card");
       await openHistory(page, t);
-      await capture("history-empty");
+      await captureScreenshot("history-empty");
       await showVisits(page, t);
-      await capture("history-no-visits");
+      await captureScreenshot("history-no-visits");
     },
   },
   {
     name: "book-again",
     username: "ilqar",
-    run: async ({ page, t, capture, database }) => {
+    run: async ({ page, t, captureScreenshot, database }) => {
       await page.getByText(t("home.bookAgain")).waitFor();
-      await capture("home-book-again");
+      await captureScreenshot("home-book-again");
       await openHistory(page, t);
-      await capture("history-single-card");
+      await captureScreenshot("history-single-card");
       await pressButton(page, t("ui.back"));
 
       await database.doc("memberCards/ilqar-blue").update({ blocked: true, balance: 12345650 });
@@ -77,30 +77,30 @@ export default [
         await addCard({ database }, { userId: "ilqar", balance: cardCount * 12550 });
       }
       await page.getByLabel(t("cards.position", { position: 1, total: 10 })).waitFor();
-      await capture("home-blocked-card");
+      await captureScreenshot("home-blocked-card");
       await getCard(page, "7408").click(LONG_PRESS);
       await page.getByText(t("cards.wallet"), { exact: true }).waitFor();
-      await capture("wallet-ten-cards");
+      await captureScreenshot("wallet-ten-cards");
       await page.getByRole("button", { name: t("cards.blocked") }).click(STRIP_POINT);
-      await capture("wallet-blocked-card");
+      await captureScreenshot("wallet-blocked-card");
     },
   },
   {
     name: "loading",
     username: "leyla",
-    run: async ({ page, app, t, capture }) => {
+    run: async ({ page, app, t, captureScreenshot }) => {
       await openHistory(page, t);
       app.interceptListeners("stalled");
       await showVisits(page, t);
-      await capture("history-loading");
+      await captureScreenshot("history-loading");
     },
   },
   {
     name: "admin",
     username: "manager",
-    run: async ({ page, t, capture }) => {
+    run: async ({ page, t, captureScreenshot }) => {
       await page.getByText(t("home.invitationTitle")).waitFor();
-      await capture("home-admin");
+      await captureScreenshot("home-admin");
     },
   },
 ];

@@ -17,26 +17,26 @@ export default [
     name: "guest",
     username: "leyla",
     run: async (context) => {
-      const { page, app, t, capture } = context;
+      const { page, app, t, captureScreenshot } = context;
       await openMap(context);
       await getTable(page, "T12").waitFor();
-      await capture("map-main");
+      await captureScreenshot("map-main");
       await showHall(page, 1);
-      await capture("map-terrace");
+      await captureScreenshot("map-terrace");
       await showHall(page, 2);
-      await capture("map-lounge");
+      await captureScreenshot("map-lounge");
       await showHall(page, 0);
       await pressButton(page, t("floor.showList"));
-      await capture("map-list");
+      await captureScreenshot("map-list");
 
       await page.getByRole("link", { name: /22:00/ }).click();
       await page.getByTestId("web-view").waitFor();
-      await capture("venue");
+      await captureScreenshot("venue");
       await app.goOffline();
       await page.getByText(t("floor.streetMapOffline")).waitFor();
-      await capture("venue-offline");
+      await captureScreenshot("venue-offline");
       await pressButton(page, t("ui.back"));
-      await capture("map-offline");
+      await captureScreenshot("map-offline");
     },
   },
   {
@@ -49,14 +49,14 @@ export default [
       await reserveTables(backend, getNightDate(now, 0));
     },
     run: async (context) => {
-      const { page, t, capture } = context;
+      const { page, t, captureScreenshot } = context;
       await openMap(context);
       await getTable(page, "T12").waitFor();
-      await capture("map-full");
+      await captureScreenshot("map-full");
       await page.getByRole("button", { name: t("floor.nightStates.closed") }).click();
-      await capture("map-closed");
+      await captureScreenshot("map-closed");
       await pressButton(page, t("floor.pickNight"));
-      await capture("map-calendar");
+      await captureScreenshot("map-calendar");
     },
   },
   {
@@ -66,7 +66,7 @@ export default [
     run: async (context) => {
       await openMap(context);
       await getTable(context.page, "T12").waitFor();
-      await context.capture("map-admin-booking-off");
+      await context.captureScreenshot("map-admin-booking-off");
     },
   },
 ];

@@ -12,7 +12,7 @@ const goBack = ({ page, t }) => pressButton(page, t("ui.back"));
 
 const captureSheet = async (context, buttonName, captureName) => {
   await context.page.getByRole("button", { name: buttonName }).first().click();
-  await context.capture(captureName);
+  await context.captureScreenshot(captureName);
   await closeSheet(context);
 };
 
@@ -21,48 +21,48 @@ export default [
     name: "list",
     username: "manager",
     run: async (context) => {
-      const { page, app, t, capture } = context;
+      const { page, app, t, captureScreenshot } = context;
       await page.getByRole("button", { name: t("home.adminArea") }).click();
       await pressButton(page, t("night.bar.members"));
       await page.getByRole("button", { name: "@root" }).waitFor();
-      await capture("members");
+      await captureScreenshot("members");
       const searchField = page.getByRole("searchbox", { name: t("members.search") });
       await searchField.fill("zzz");
       await page.getByText(t("members.noMatchTitle")).waitFor();
-      await capture("members-no-match");
+      await captureScreenshot("members-no-match");
 
       await pressButton(page, t("members.newMember"));
       await page.getByLabel(t("members.fullName")).fill("Rəşad Hüseynov");
       await page.getByLabel(t("members.phone"), { exact: true }).fill("050 123 45 67");
       await pressButton(page, t("members.create"));
       await page.getByText(t("members.loginTaken")).waitFor();
-      await capture("members-form");
+      await captureScreenshot("members-form");
       await page.getByLabel(t("members.phone"), { exact: true }).fill("050 765 43 21");
       await pressButton(page, t("members.create"));
       await page.getByTestId("temporary-password").waitFor();
-      await capture("members-created");
+      await captureScreenshot("members-created");
       await pressButton(page, t("members.openMember"));
       await page.getByText(t("members.noCards")).waitFor();
-      await capture("members-no-card");
+      await captureScreenshot("members-no-card");
       await goBack(context);
       await app.goOffline();
       await searchField.fill("a");
       await page.getByText(t("common.offlineTitle")).waitFor();
-      await capture("members-offline");
+      await captureScreenshot("members-offline");
     },
   },
   {
     name: "detail",
     username: "manager",
     run: async (context) => {
-      const { page, t, capture } = context;
+      const { page, t, captureScreenshot } = context;
       await openAdminSection(context, "members");
       await openMember(context, "Leyla Məmmədova");
       await page.getByText(t("members.correctionHint")).waitFor();
-      await capture("members-detail");
+      await captureScreenshot("members-detail");
       await pressButton(page, t("members.topUp"));
       await pressButton(page, /^100\s₼/);
-      await capture("members-top-up");
+      await captureScreenshot("members-top-up");
       await closeSheet(context);
       await captureSheet(context, t("members.charge"), "members-charge");
       await captureSheet(context, t("members.block"), "members-block");
@@ -70,21 +70,21 @@ export default [
       await captureSheet(context, t("cards.transactionTypes.topup"), "members-reversal");
       await captureSheet(context, t("cards.table", { label: "T10" }), "members-refund");
       await showSection(context, "reservations");
-      await capture("members-reservations");
+      await captureScreenshot("members-reservations");
       await showSection(context, "account");
-      await capture("members-account");
+      await captureScreenshot("members-account");
       await captureSheet(context, t("members.changeRole"), "members-role");
       await pressButton(page, t("members.resetPassword"));
       await pressButton(page, t("members.confirmReset"));
       await page.getByTestId("temporary-password").waitFor();
-      await capture("members-password-reset");
+      await captureScreenshot("members-password-reset");
     },
   },
   {
     name: "unconfirmed",
     username: "manager",
     run: async (context) => {
-      const { page, app, t, capture } = context;
+      const { page, app, t, captureScreenshot } = context;
       await openAdminSection(context, "members");
       await openMember(context, "Leyla Məmmədova");
       await pressButton(page, t("members.topUp"));
@@ -92,12 +92,12 @@ export default [
       await app.dropNextResponse("topUpCard");
       await pressButton(page, new RegExp(`^${t("members.amountSheets.topup.confirm")}`));
       await page.getByRole("button", { name: t("members.unconfirmed.later") }).waitFor();
-      await capture("members-unconfirmed-sheet");
+      await captureScreenshot("members-unconfirmed-sheet");
       await closeSheet(context);
-      await capture("members-unconfirmed");
+      await captureScreenshot("members-unconfirmed");
       await pressButton(page, t("members.unconfirmed.check"));
       await page.getByText(t("members.unconfirmed.committed")).waitFor();
-      await capture("members-unconfirmed-checked");
+      await captureScreenshot("members-unconfirmed-checked");
     },
   },
   {
@@ -106,10 +106,10 @@ export default [
     run: async (context) => {
       await openAdminSection(context, "members");
       await openMember(context, "Kamran");
-      await context.capture("members-blocked-card");
+      await context.captureScreenshot("members-blocked-card");
       await captureSheet(context, context.t("members.replace"), "members-replace-card");
       await showSection(context, "account");
-      await context.capture("members-account-locked");
+      await context.captureScreenshot("members-account-locked");
     },
   },
 ];

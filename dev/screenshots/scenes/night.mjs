@@ -13,26 +13,26 @@ export default [
       await addReservation(backend, { userId: "anna", status: "pending", startAt });
     },
     run: async (context) => {
-      const { page, app, t, capture } = context;
+      const { page, app, t, captureScreenshot } = context;
       await openAdminArea(context);
       await page.getByTestId(`party-${RESERVATION_IDS.tonightPending}`).waitFor();
-      await capture("night-to-confirm");
+      await captureScreenshot("night-to-confirm");
       for (const tab of ["expected", "seated", "done"]) {
         await pressTab(page, t(`night.tabs.${tab}`));
-        await capture(`night-${tab}`);
+        await captureScreenshot(`night-${tab}`);
       }
       await page.getByRole("searchbox").fill("zzz");
-      await capture("night-no-match");
+      await captureScreenshot("night-no-match");
       await page.getByRole("searchbox").fill("");
       await pressTab(page, t("night.tabs.expected"));
       await app.goOffline();
       await page.getByText(t("night.offline")).waitFor();
-      await capture("night-offline");
+      await captureScreenshot("night-offline");
       await page
         .getByRole("button", { name: t("common.tonight") })
         .last()
         .click();
-      await capture("night-calendar");
+      await captureScreenshot("night-calendar");
     },
   },
 ];

@@ -7,32 +7,32 @@ export default [
     name: "tonight",
     username: "manager",
     run: async (context) => {
-      const { page, app, t, capture } = context;
+      const { page, app, t, captureScreenshot } = context;
       await openAdminSection(context, "map");
       await getTable(page, "T2").waitFor();
-      await capture("night-map");
+      await captureScreenshot("night-map");
       await pressButton(page, t("floor.showList"));
-      await capture("night-map-list");
+      await captureScreenshot("night-map-list");
       await pressButton(page, t("floor.showPlan"));
 
       await getTable(page, "T2").click();
-      await capture("night-map-party");
+      await captureScreenshot("night-map-party");
       await pressButton(page, t("floor.table.move"));
       await page.getByText(t("floor.move.pickTable")).waitFor();
-      await capture("night-map-moving");
+      await captureScreenshot("night-map-moving");
       await getTable(page, "V1").click();
-      await capture("night-map-move-confirmation");
+      await captureScreenshot("night-map-move-confirmation");
       await closeSheet(context);
       await pressButton(page, t("common.cancel"));
 
       await getTable(page, "T12").click();
-      await capture("night-map-vacant");
+      await captureScreenshot("night-map-vacant");
       await pressButton(page, t("floor.walkIn.title"));
       await page.getByRole("textbox", { name: t("floor.walkIn.name") }).waitFor();
-      await capture("night-map-walk-in");
+      await captureScreenshot("night-map-walk-in");
       await closeSheet(context);
       await app.goOffline();
-      await capture("night-map-offline");
+      await captureScreenshot("night-map-offline");
     },
   },
 ];

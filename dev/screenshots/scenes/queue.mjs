@@ -10,55 +10,55 @@ export default [
     name: "phases",
     username: "leyla",
     prepare: ({ openClubAllDay }) => openClubAllDay(),
-    run: async ({ page, app, t, capture, database, findDocuments, callFunctionAs }) => {
+    run: async ({ page, app, t, captureScreenshot, database, findDocuments, callFunctionAs }) => {
       await openQueue(page, t);
       await waitForHeading(page, t("queue.join.title"));
-      await capture("queue-not-joined");
+      await captureScreenshot("queue-not-joined");
 
       await pressButton(page, t("queue.join.action"));
       await page.getByText(t("queue.waiting.keepOpen")).waitFor();
-      await capture("queue-waiting-permission-prompt");
+      await captureScreenshot("queue-waiting-permission-prompt");
       await pressButton(page, t("notifications.prompt.dismiss"));
-      await capture("queue-waiting");
+      await captureScreenshot("queue-waiting");
 
       await pressButton(page, t("queue.leave.action"));
-      await capture("queue-leave");
+      await captureScreenshot("queue-leave");
       await pressButton(page, t("queue.leave.cancel"));
 
       await app.goOffline();
-      await capture("queue-waiting-offline");
+      await captureScreenshot("queue-waiting-offline");
       await app.goOnline();
 
       const [{ id: queueEntryId }] = await findDocuments("queueEntries", { userId: "leyla" });
       await callFunctionAs("manager", "callQueueEntry", { queueEntryId });
       await waitForHeading(page, t("queue.called.title"));
-      await capture("queue-call-alert");
+      await captureScreenshot("queue-call-alert");
       await pressButton(page, t("queue.called.acknowledge"));
-      await capture("queue-called");
+      await captureScreenshot("queue-called");
 
       await database.doc(`queueEntries/${queueEntryId}`).update({ state: "expired" });
       await waitForHeading(page, t("queue.expired.title"));
-      await capture("queue-expired");
+      await captureScreenshot("queue-expired");
 
       await callFunctionAs("manager", "admitQueueEntry", { queueEntryId, tableId: "T12" });
       await waitForHeading(page, t("queue.admitted.title"));
-      await capture("queue-admitted");
+      await captureScreenshot("queue-admitted");
     },
   },
   {
     name: "unavailable",
     username: "leyla",
     prepare: ({ updateSettings }) => updateSettings({ closedDates: [getBusinessDate(Date.now())] }),
-    run: async ({ page, app, t, capture }) => {
+    run: async ({ page, app, t, captureScreenshot }) => {
       await openQueue(page, t);
       await waitForHeading(page, t("queue.closed.title"));
-      await capture("queue-closed");
+      await captureScreenshot("queue-closed");
 
       await app.goOffline();
       await app.relaunch();
       await openQueue(page, t);
       await waitForHeading(page, t("common.offlineTitle"));
-      await capture("queue-offline");
+      await captureScreenshot("queue-offline");
     },
   },
 ];

@@ -34,52 +34,52 @@ export default [
         startAt: getNightTime(Date.now(), 5, "00:30"),
       }),
     run: async (context) => {
-      const { page, app, t, capture, database } = context;
+      const { page, app, t, captureScreenshot, database } = context;
       await openList(context);
-      await capture("reservations-active");
+      await captureScreenshot("reservations-active");
       await openCard(page, /T4/);
-      await capture("reservation-confirmed");
+      await captureScreenshot("reservation-confirmed");
       await page.getByText(t("common.callClub")).scrollIntoViewIfNeeded();
-      await capture("reservation-notes");
+      await captureScreenshot("reservation-notes");
 
       for (const action of ["updateGuestCount", "changeArrivalTime", "cancel"]) {
         await pressButton(page, t(`reservation.actions.${action}`));
-        await capture(`reservation-sheet-${action}`);
+        await captureScreenshot(`reservation-sheet-${action}`);
         await closeSheet(context);
       }
 
       await page.getByTestId("entry-qr").click();
-      await capture("entry-code");
+      await captureScreenshot("entry-code");
       await database.doc(UPCOMING_PATH).update({ status: "cancelled", cancelledBy: "club" });
       await page.getByText(t("reservation.entry.noCodeTitle.cancelled")).waitFor();
-      await capture("entry-code-cancelled");
+      await captureScreenshot("entry-code-cancelled");
       await database.doc(UPCOMING_PATH).update({ status: "confirmed", startAt: new Date() });
       await pressButton(page, t("ui.close"));
       await pressButton(page, t("reservation.actions.cancel"));
-      await capture("reservation-sheet-deadline");
+      await captureScreenshot("reservation-sheet-deadline");
       await closeSheet(context);
 
       await database.doc(UPCOMING_PATH).update({ status: "seated" });
       await page.getByText(t("reservation.entry.reentryHint")).waitFor();
-      await capture("reservation-seated");
+      await captureScreenshot("reservation-seated");
       await pressButton(page, t("ui.back"));
       await openCard(page, /S5/);
-      await capture("reservation-pending");
+      await captureScreenshot("reservation-pending");
       await pressButton(page, t("ui.back"));
       await app.goOffline();
-      await capture("reservations-offline");
+      await captureScreenshot("reservations-offline");
       await openCard(page, /T4/);
-      await capture("reservation-offline");
+      await captureScreenshot("reservation-offline");
     },
   },
   {
     name: "past",
     username: "leyla",
     run: async (context) => {
-      const { page, t, capture } = context;
+      const { page, t, captureScreenshot } = context;
       await openList(context);
       await page.getByRole("tab", { name: t("reservation.list.tabs.past") }).click();
-      await capture("reservations-past");
+      await captureScreenshot("reservations-past");
       const cardNames = {
         paid: /T10/,
         discounted: /V1/,
@@ -88,7 +88,7 @@ export default [
       };
       for (const [name, cardName] of Object.entries(cardNames)) {
         await openCard(page, cardName);
-        await capture(`reservation-${name}`);
+        await captureScreenshot(`reservation-${name}`);
         await pressButton(page, t("ui.back"));
       }
     },
@@ -97,33 +97,33 @@ export default [
     name: "new",
     username: "leyla",
     run: async (context) => {
-      const { page, t, capture } = context;
+      const { page, t, captureScreenshot } = context;
       await openLink(context, RESERVATION_IDS.leylaPaid);
       await pressButton(page, t("reservation.actions.bookAgain"));
       await pressButton(page, t("wizard.submit.label", { table: "T10" }));
       await page.getByText(t("reservation.detail.booked.confirmed")).waitFor();
-      await capture("reservation-new");
+      await captureScreenshot("reservation-new");
     },
   },
   {
     name: "pre-order",
     username: "leyla",
     run: async (context) => {
-      const { page, t, capture, database } = context;
+      const { page, t, captureScreenshot, database } = context;
       await openList(context);
       await openCard(page, /T4/);
       await pressButton(page, t("reservation.actions.updatePreOrder"));
-      await capture("pre-order");
+      await captureScreenshot("pre-order");
       await page
         .getByRole("button", { name: t("ui.increase", { label: "" }) })
         .nth(1)
         .click();
       await pressButton(page, t("reservation.preOrder.review"));
-      await capture("pre-order-review");
+      await captureScreenshot("pre-order-review");
       await closeSheet(context);
       await database.doc("menuItems/cremant-rose").update({ available: false });
       await page.getByText(t("reservation.preOrder.soldOut")).waitFor();
-      await capture("pre-order-sold-out");
+      await captureScreenshot("pre-order-sold-out");
     },
   },
   {
@@ -139,71 +139,71 @@ export default [
       });
     },
     run: async (context) => {
-      const { page, t, capture } = context;
+      const { page, t, captureScreenshot } = context;
       await openList(context);
       await page.getByRole("tab", { name: t("reservation.list.tabs.past") }).click();
       await openCard(page, /T12/);
-      await capture("reservation-long-top");
+      await captureScreenshot("reservation-long-top");
       await page.getByText(t("receipt.notFiscal")).scrollIntoViewIfNeeded();
-      await capture("reservation-long-bottom");
+      await captureScreenshot("reservation-long-bottom");
     },
   },
   {
     name: "empty",
     username: "anna",
     run: async (context) => {
-      const { page, app, t, capture } = context;
+      const { page, app, t, captureScreenshot } = context;
       await openList(context);
-      await capture("reservations-empty");
+      await captureScreenshot("reservations-empty");
       await page.getByRole("tab", { name: t("reservation.list.tabs.past") }).click();
       await app.goOffline();
-      await capture("reservations-empty-offline");
+      await captureScreenshot("reservations-empty-offline");
     },
   },
   {
     name: "links",
     username: "leyla",
     run: async (context) => {
-      const { page, app, t, capture } = context;
+      const { page, app, t, captureScreenshot } = context;
       await openLink(context, RESERVATION_IDS.leylaCancelledByClub);
       await page.getByTestId("receipt").waitFor();
-      await capture("reservation-cancelled-by-club");
+      await captureScreenshot("reservation-cancelled-by-club");
       await pressButton(page, t("ui.back"));
       await openLink(context, RESERVATION_IDS.ilqarPaid);
       await page.getByText(t("reservation.notFound.title")).waitFor();
-      await capture("reservation-not-found");
+      await captureScreenshot("reservation-not-found");
       await pressButton(page, t("ui.back"));
       await app.goOffline();
       await openLink(context, "unknown");
       await page.getByText(t("common.offlineTitle")).waitFor();
-      await capture("reservation-uncached-offline");
+      await captureScreenshot("reservation-uncached-offline");
     },
   },
   {
     name: "admin",
     username: "manager",
     run: async (context) => {
-      const { page, t, capture } = context;
+      const { page, t, captureScreenshot } = context;
       await openLink(context, RESERVATION_IDS.tonightPending);
       await page.getByTestId("receipt").waitFor();
-      await capture("reservation-admin-pending");
+      await captureScreenshot("reservation-admin-pending");
       await pressButton(page, t("reservation.actions.decline"));
-      await capture("reservation-admin-decline");
+      await captureScreenshot("reservation-admin-decline");
       await closeSheet(context);
       await pressButton(page, t("reservation.actions.changeArrivalTime"));
-      await capture("reservation-admin-time");
+      await captureScreenshot("reservation-admin-time");
       await closeSheet(context);
       await pressButton(page, t("reservation.actions.confirm"));
       await page
         .getByRole("button", { name: t("reservation.actions.checkIn"), exact: true })
         .waitFor();
-      await capture("reservation-admin-confirmed");
+      await captureScreenshot("reservation-admin-confirmed");
       await pressButton(page, t("ui.back"));
       await openLink(context, RESERVATION_IDS.tonightSeated);
       await page
         .getByRole("button", { name: t("reservation.actions.editBill"), exact: true })
         .waitFor();
-      await capture("reservation-admin-seated");
+      await captureScreenshot("reservation-admin-seated");
     },
   },
 ];

@@ -24,10 +24,10 @@ const OFFLINE_ROUTE_NAMES = [
 
 const toKebabCase = (name) => name.replace(/\B[A-Z]/g, "-$&").toLowerCase();
 
-const captureRoutes = async ({ page, capture }, routes, state) => {
+const captureRoutes = async ({ page, captureScreenshot }, routes, state) => {
   for (const route of routes) {
     await openRoute(page, route);
-    await capture(`state-${toKebabCase(route.name)}-${state}`);
+    await captureScreenshot(`state-${toKebabCase(route.name)}-${state}`);
   }
 };
 
@@ -72,11 +72,11 @@ export default [
   {
     name: "crash",
     username: guest.username,
-    run: async ({ page, app, t, capture }) => {
+    run: async ({ page, app, t, captureScreenshot }) => {
       // The entry code's screen requires params, so it throws while it renders.
       await openRoute(page, { name: "EntryCode" });
       await page.getByText(t("common.crashTitle")).waitFor();
-      await capture("state-crash");
+      await captureScreenshot("state-crash");
       app.errors.splice(0);
     },
   },
